@@ -67,6 +67,16 @@ const diagnosisSchema = z.object({
 });
 export type Diagnosis = z.infer<typeof diagnosisSchema>;
 
+/** What the amounts were sized for. A change to any of it puts the plan out of date. */
+const basisSchema = bodySpecSchema.pick({
+  type: true,
+  volumeLitres: true,
+  sanitizer: true,
+  ozoneOrUv: true,
+  ranges: true,
+});
+export type Basis = z.infer<typeof basisSchema>;
+
 export const planSchema = z.object({
   status: z.enum(STATUSES),
   soak: z.enum(SOAK_ANSWERS),
@@ -80,8 +90,7 @@ export const planSchema = z.object({
   notTested: z.array(z.enum(RANGED_READINGS)),
   diagnoses: z.array(diagnosisSchema),
   notes: z.array(noteSchema),
-  /** The body that the amounts were sized for. */
-  basis: bodySpecSchema.pick({ type: true, volumeLitres: true, sanitizer: true }),
+  basis: basisSchema,
 });
 export type Plan = z.infer<typeof planSchema>;
 

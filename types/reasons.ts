@@ -54,6 +54,7 @@ export const HOLD_REASONS = [
   'stillDissolving',
   'dilutesOverTime',
   'fillWaterTooHard',
+  'poolsOnly',
   'afterRetest',
 ] as const;
 export type HoldReason = (typeof HOLD_REASONS)[number];
@@ -69,7 +70,7 @@ export const NOTES = [
   'oxidizerReadsAsChloramine',
   'oxidizerAlreadyIn',
   'oxidizerWouldRaiseBromine',
-  'oxidizerReduced',
+  'oxidizerMakesBromine',
   'testSanitizerFirst',
   'liquidInsteadOfDichlor',
   'dichlorRaisesStabilizer',

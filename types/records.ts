@@ -40,8 +40,18 @@ export const settingsSchema = z.object({
   /** The store's last known answer. */
   proOwned: z.boolean(),
   activeBodyId: idSchema.nullable(),
+  /** Paths of unreadable files whose notice the owner dismissed. */
+  seenProblems: z.array(z.string()),
 });
 export type Settings = z.infer<typeof settingsSchema>;
+
+/** What is in memory of one body's past. */
+export interface BodyLog {
+  /** Newest first, in every state, with no gaps. It reaches at least the latest saved test. */
+  tests: WaterTest[];
+  hasOlderTests: boolean;
+  lastDrain: DrainEvent | null;
+}
 
 /** A file that was left untouched because this version cannot read it. */
 export interface FileProblem {
