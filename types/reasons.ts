@@ -63,7 +63,6 @@ export const NOTES = [
   'totalBelowFree',
   'chlorineAndBromine',
   'readingClamped',
-  'letSanitizerFall',
   'diluteToRead',
   'phUnsteady',
   'aimedLow',

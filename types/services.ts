@@ -1,17 +1,17 @@
 import type { AdviceRequest, Entitlement, TrendsRequest } from './advice';
 import type { UnitSystem } from './dose-step';
 
-/** Files below the app's own folder. Paths are relative, with forward slashes. */
+/** Files under the app's data directory. Paths are relative, with forward slashes. */
 export interface FileStore {
-  /** Null when there is no such file. */
+  /** Returns null if `path` does not exist. */
   read(path: string): Promise<string | null>;
-  /** Creates missing folders. Writes in place, so a crash can leave part of the text. */
+  /** Creates missing directories. Not atomic: a crash can leave a prefix of `text`. */
   write(path: string, text: string): Promise<void>;
-  /** Deletes the target first, so a crash can leave the source alone. */
+  /** Not atomic: deletes `to` first, so a crash can leave only `from`. */
   move(from: string, to: string): Promise<void>;
-  /** Removes a file, or a folder with all that it holds. A missing one is no error. */
+  /** Removes a file, or a directory recursively. A missing `path` is not an error. */
   remove(path: string): Promise<void>;
-  /** The names in a folder, in any order. Empty when there is no such folder. */
+  /** The entry names of a directory, in any order. Empty if `path` does not exist. */
   list(path: string): Promise<string[]>;
 }
 
@@ -25,13 +25,13 @@ export interface Reminder {
 
 export interface Reminders {
   isAllowed(): Promise<boolean>;
-  /** Shows the system's question if it may still be asked. */
+  /** Shows the system permission prompt if it can still be shown. */
   requestPermission(): Promise<boolean>;
   /** Makes these the only scheduled reminders. */
   replaceAll(reminders: Reminder[]): Promise<void>;
-  /** Removes scheduled reminders and those already on show. */
+  /** Removes scheduled and delivered reminders. */
   clear(): Promise<void>;
-  /** Reports the body of a tapped reminder. Returns a function that stops listening. */
+  /** Calls `listener` when a reminder is tapped. Returns an unsubscribe function. */
   onOpen(listener: (bodyId: string) => void): () => void;
 }
 
@@ -41,17 +41,19 @@ export type RestoreResult = 'owned' | 'pending' | 'notOwned' | 'cancelled' | 'un
 export interface Billing {
   /** Whether this store shares the purchase with the buyer's family. */
   sharesWithFamily: boolean;
-  /** Rejects when the store gives no answer, so that the last known state stands. */
+  /** Rejects if the store is unreachable. */
   getStatus(): Promise<{ proOwned: boolean }>;
-  /** The price as the store words it. Rejects when the store gives none. */
+  /** The store's localized price. Rejects if the store is unreachable or lacks the product. */
   getPrice(): Promise<string>;
   purchase(): Promise<PurchaseResult>;
   restore(): Promise<RestoreResult>;
-  /** Null without Pro. Rejects when the store gives no answer. */
+  /** Null without Pro. Rejects if the store is unreachable. */
   getEntitlement(): Promise<Entitlement | null>;
-  /** Reports an approval, a refund or a change in sharing. Returns a function that stops listening. */
+  /** Calls `listener` on an approval, refund or sharing change. Returns an unsubscribe function. */
   onChange(listener: () => void): () => void;
 }
+
+export type AiAccess = 'hidden' | 'locked' | 'needsConsent' | 'open';
 
 export type AdviceFailure = 'offline' | 'refused' | 'quota' | 'unavailable';
 export type AdviceResult = { text: string } | { failure: AdviceFailure };
@@ -62,7 +64,7 @@ export interface AdviceBackend {
 }
 
 export interface VoiceAssistant {
-  /** Has the system read the bodies' names from the snapshot again. */
+  /** Makes the system reload the body names from the snapshot. */
   refreshBodyNames(): Promise<void>;
 }
 
@@ -80,5 +82,5 @@ export interface Services {
   voice: VoiceAssistant;
   locale: Locale;
   appVersion: string;
-  newId(): string;
+  createId(): string;
 }

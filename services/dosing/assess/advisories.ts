@@ -33,7 +33,6 @@ export function notesOf(test: Assessment): Note[] {
   const isGreen = test.symptoms.includes('green');
   const fill = firstFill ? body.fillSource : null;
   const rules: [code: NoteCode | undefined, applies: boolean][] = [
-    ['letSanitizerFall', test.sanitizerVeryHigh && !test.hasAlgae],
     ['diluteToRead', test.readings.sanitizerOffScale],
     ['phUnsteady', test.phDoubt === 'phUnsteady'],
     ['oxidizerReadsAsChloramine', test.hasChloramines && isLingering(test, 'mps')],
