@@ -1,0 +1,75 @@
+import type { DoseStep } from '../types/dose-step';
+import type { Plan } from '../types/plan';
+import { MINUTE_MS } from './body-log';
+import { DAY_MIN, MIXING_MIN, isSlow, needsDayAfter, neverWaits } from './dosing/schedule';
+
+export const isDone = (step: DoseStep): boolean => step.doneAt.length >= step.times;
+
+export const getRemainingSteps = (plan: Plan): DoseStep[] =>
+  plan.steps.filter((step) => !isDone(step));
+
+export const isFullChange = (step: DoseStep): boolean =>
+  step.chemical === 'freshWater' && step.working?.change === 1;
+
+/** The minutes of `waitMin` that remain, counted from the last tick of `step`. */
+export function getRemainingWaitMin(step: DoseStep, now: Date, waitMin = step.waitMin): number {
+  const lastTick = step.doneAt.at(-1);
+  // Aeration is ticked when it is over.
+  if (lastTick === undefined || step.chemical === 'air') return 0;
+  const elapsedMin = Math.max(0, now.getTime() - Date.parse(lastTick)) / MINUTE_MS;
+  return Math.max(0, Math.ceil(waitMin - elapsedMin));
+}
+
+function getRequiredGapMin(plan: Plan, previous: DoseStep, step: DoseStep): number {
+  if (previous === step) return step.waitMin;
+  if (previous.group === step.group) return 0;
+  if (needsDayAfter(plan.basis, step, previous)) return DAY_MIN;
+  return neverWaits(step) ? Math.min(previous.waitMin, MIXING_MIN) : previous.waitMin;
+}
+
+const getMinutesUntilDue = (plan: Plan, step: DoseStep, now: Date): number =>
+  Math.max(
+    ...plan.steps.map((previous) =>
+      getRemainingWaitMin(previous, now, getRequiredGapMin(plan, previous, step)),
+    ),
+  );
+
+/** The earlier slow step that `step` does not wait for, if any. */
+export const findBypassedStep = (plan: Plan, step: DoseStep): DoseStep | undefined =>
+  neverWaits(step)
+    ? plan.steps.find(
+        (other) =>
+          other.order < step.order && (isSlow(other) || other.startAfterMin > step.startAfterMin),
+      )
+    : undefined;
+
+export interface NextStep {
+  step: DoseStep;
+  inMin: number;
+}
+
+/** The next step according to the ticks. Sanitizer takes priority while a slow step is running. */
+export function getNextStep(plan: Plan, now: Date): NextStep | null {
+  const remaining = getRemainingSteps(plan).map((step) => ({
+    step,
+    inMin: getMinutesUntilDue(plan, step, now),
+  }));
+  const [first] = remaining;
+  if (!first) return null;
+  const isInProgress = first.step.doneAt.length > 0 || first.step.aerateToPh !== null;
+  const isBlocking = first.inMin > MIXING_MIN || (isSlow(first.step) && isInProgress);
+  return (isBlocking && remaining.find(({ step }) => neverWaits(step))) || first;
+}
+
+/** Returns a copy of `plan` with `count` portions of step `order` ticked. */
+export const setPortionsDone = (plan: Plan, order: number, count: number, now: Date): Plan => ({
+  ...plan,
+  steps: plan.steps.map((step) => {
+    if (step.order !== order) return step;
+    const length = Math.min(count, step.times);
+    return {
+      ...step,
+      doneAt: Array.from({ length }, (_, index) => step.doneAt[index] ?? now.toISOString()),
+    };
+  }),
+});

@@ -1,0 +1,68 @@
+import type { Basis, Plan, SoakReason } from '../../types/plan';
+import type { SoakReasonCode } from '../../types/reasons';
+import { isGentle } from '../dosing/schedule';
+import { getRemainingSteps } from '../plan-progress';
+import type { Validity } from '../test-validity';
+import { capitalizeFirst, formatCount } from './grammar';
+import { getSanitizerWord } from './names';
+
+export function describeSoakReason({ code, value = 0 }: SoakReason, basis: Basis): string {
+  const word = getSanitizerWord(basis);
+  const level = value.toFixed(1);
+  const texts: Record<SoakReasonCode, string> = {
+    chlorineVeryHigh: `Chlorine is over 10 ppm, which can burn skin and eyes. Wait for ${level} or less.`,
+    bromineVeryHigh: `Bromine is over 10 ppm, which can burn skin and eyes. Wait for ${level} or less.`,
+    noSanitizer: `There is no ${word} to kill germs. Wait for ${level} ppm or more.`,
+    phVeryLow: `pH is low enough to sting. Wait for ${level} or more.`,
+    phVeryHigh: `pH is high enough to irritate skin and eyes. Wait for ${level} or less.`,
+    slime: 'Slime shelters germs. Wait until it is gone.',
+    green: 'The water is green. Wait until it clears.',
+    murky: 'Cloudy water can hide germs and swimmers. Wait until it clears.',
+    sanitizerLow: `${capitalizeFirst(word)} is low. Wait for ${level} ppm or more.`,
+    chlorineHigh: `Chlorine is high. Wait for ${level} ppm or less.`,
+    bromineHigh: `Bromine is high. Wait for ${level} ppm or less.`,
+    phLow: `pH is low. Wait for ${level} or more.`,
+    phHigh: `pH is high. Wait for ${level} or less.`,
+    metal: 'Metal in the water can stain hair and swimwear.',
+    shockPlanned: `After the shock, stay out until ${word} falls to ${level} ppm.`,
+    stepsPlanned: 'The products need time to mix in.',
+    conflict: 'The readings disagree with each other.',
+    sanitizerUntested: `${basis.sanitizer === 'bromine' ? 'Bromine' : 'Free chlorine'} was not tested.`,
+    phUntested: 'pH was not tested.',
+  };
+  return texts[code];
+}
+
+/** The answer to "can I get in?" at this moment. Only a current test can say yes. */
+export function getSoakHeadline(plan: Plan, validity: Validity): string {
+  const stayOut = plan.flags.includes('doNotSoak') ? 'Do not soak' : 'Stay out of the water';
+  if (validity === 'superseded') {
+    const pastHeadlines = {
+      no: 'Not safe to get in',
+      wait: 'Not ready to get in',
+      unknown: 'Not enough to tell',
+      yes: 'OK to get in',
+    };
+    return `${pastHeadlines[plan.soak]} at the time`;
+  }
+  if (validity === 'drainedSince') return 'Test the new water before you get in';
+  if (plan.soak === 'no') return stayOut;
+  if (validity !== 'current') return 'Test again before you get in';
+  if (plan.soak === 'yes') return 'OK to get in';
+  if (plan.soak === 'unknown') return 'Can’t tell yet if it is safe to get in';
+
+  const remainingCount = getRemainingSteps(plan).filter((step) => !isGentle(step)).length;
+  const hasBegun = plan.steps.some((step) => step.doneAt.length > 0);
+  if (remainingCount > 0)
+    return `Finish ${formatCount(remainingCount, hasBegun ? 'more step' : 'step')} before you get in`;
+  return hasBegun ? 'Retest before you get in' : 'Wait, then retest before you get in';
+}
+
+export const VALIDITY_TEXTS: Record<Validity, string | null> = {
+  current: null,
+  aged: 'This test is more than a day old.',
+  dosedSince: 'This plan is out of date: other products went in after this test.',
+  bodyChanged: 'This plan is out of date: the water body’s details changed after this test.',
+  drainedSince: 'This plan is out of date: the water was changed after this test.',
+  superseded: 'This is an earlier test, kept as it was. Don’t dose from it.',
+};

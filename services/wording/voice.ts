@@ -1,0 +1,122 @@
+import type { WaterBody } from '../../types/body';
+import type { DoseStep } from '../../types/dose-step';
+import type { Plan } from '../../types/plan';
+import type { BodyLog, PlannedTest } from '../../types/records';
+import type { VoiceReplies } from '../../types/voice';
+import { findLatestSaved } from '../body-log';
+import { getNextStep, findBypassedStep, getRemainingSteps } from '../plan-progress';
+import { isOpen, getValidity } from '../test-validity';
+import { spellInteger } from './amounts';
+import { SYMPTOM_NAMES } from './diagnoses';
+import { capitalizeFirst, lowercaseFirst, compactTexts } from './grammar';
+import { READING_NAMES, STATUS_NAMES } from './names';
+import { VALIDITY_TEXTS, describeSoakReason } from './soak';
+import { formatSpokenStep } from './steps';
+import { formatDate } from './time';
+import { getWarnings } from './warnings';
+
+const STEP_OPENERS = ['First', 'Next', 'Then'];
+
+const LEVEL_PHRASES = {
+  low: 'is low',
+  nearLow: 'is at the low end',
+  ideal: 'is ideal',
+  nearHigh: 'is at the high end',
+  high: 'is high',
+};
+
+/** The first finding that is as bad as the status. */
+function describeTopIssue(plan: Plan): string | undefined {
+  if (plan.status === 'balanced') return undefined;
+  const finding = plan.findings.find(({ status }) => status === plan.status);
+  if (finding)
+    return `${lowercaseFirst(READING_NAMES[finding.reading])} ${LEVEL_PHRASES[finding.level]}`;
+  const diagnosis = plan.diagnoses.find(({ status }) => status === plan.status);
+  if (diagnosis) return lowercaseFirst(SYMPTOM_NAMES[diagnosis.symptom]);
+  if (plan.flags.includes('sanitizerVeryHigh')) return 'sanitizer is very high';
+  return getWarnings(plan).map(({ title }) => lowercaseFirst(title))[0];
+}
+
+function getStayOutWarning({ soak, soakReasons: [reason], basis }: Plan): string | undefined {
+  const openers = {
+    no: 'Stay out of the water.',
+    wait: 'Don’t get in yet.',
+    unknown: 'It may not be safe to get in.',
+  };
+  return soak === 'yes' || !reason
+    ? undefined
+    : `${openers[soak]} ${describeSoakReason(reason, basis)}`;
+}
+
+function formatSpokenSteps(plan: Plan, now: Date): string[] {
+  // A listener cannot see that sanitizer goes ahead of a slow step, so it is spoken in its turn.
+  const next = getNextStep(plan, now)?.step;
+  const getSortKey = (step: DoseStep): number =>
+    step === next ? 0 : (findBypassedStep(plan, step)?.order ?? step.order - 0.5);
+  const remaining = getRemainingSteps(plan).sort((a, b) => getSortKey(a) - getSortKey(b));
+  const omittedCount = remaining.length - STEP_OPENERS.length;
+  return compactTexts(
+    ...remaining
+      .slice(0, STEP_OPENERS.length)
+      .map((step, index) => `${STEP_OPENERS[index]}, ${formatSpokenStep(step, plan.basis)}.`),
+    omittedCount > 0 &&
+      `${capitalizeFirst(spellInteger(omittedCount))} more ${omittedCount === 1 ? 'step remains' : 'steps remain'} in Evenwater.`,
+  );
+}
+
+function describeFinishedPlan(plan: Plan): string {
+  const state = plan.steps.length > 0 ? 'Every step is done.' : 'There is nothing to add.';
+  return plan.soak === 'yes' ? state : `${state} Retest before anyone gets in.`;
+}
+
+function buildTestReplies(
+  body: WaterBody,
+  test: PlannedTest,
+  outOfDate: string | null,
+  now: Date,
+): [string, string] {
+  const { plan } = test;
+  const tested = `${body.name} was tested on ${formatDate(test.takenAt)}.`;
+  const issue = describeTopIssue(plan);
+  const warning = getStayOutWarning(plan);
+  const retest = outOfDate && `${outOfDate} Test it again.`;
+  const balance = compactTexts(
+    tested,
+    `Its status was ${STATUS_NAMES[plan.status]}.`,
+    issue && `Top issue: ${issue}.`,
+    plan.soak === 'no' && 'Stay out of the water.',
+    plan.soak === 'unknown' && warning,
+    retest,
+  );
+  const needs = compactTexts(
+    warning,
+    tested,
+    retest ?? (formatSpokenSteps(plan, now).join(' ') || describeFinishedPlan(plan)),
+  );
+  return [balance.join(' '), needs.join(' ')];
+}
+
+export const NO_BODY_REPLY = 'You have no water body yet. Open Evenwater to add one.';
+
+/** Replies may be read out days later, so they give dates, never "today", and never say "safe". */
+export function buildVoiceReplies(body: WaterBody, log: BodyLog, now: Date): VoiceReplies {
+  const afterDrain = `${body.name} has not been tested since it was drained. Test the new water before anyone gets in.`;
+  const fixed = {
+    afterDrain,
+    drain: `Logged a drain and refill for ${body.name}. Evenwater has the first doses for the new water.`,
+  };
+  const test = findLatestSaved(log);
+  if (!test) {
+    const untested = `${body.name} has no test yet. Open Evenwater and tap New test.`;
+    return { ...fixed, balance: untested, needs: untested };
+  }
+  const validity = getValidity(test, body, log, now);
+  if (validity === 'drainedSince') return { ...fixed, balance: afterDrain, needs: afterDrain };
+  const [balance, needs] = buildTestReplies(
+    body,
+    test,
+    isOpen(validity) ? null : VALIDITY_TEXTS[validity],
+    now,
+  );
+  return { ...fixed, balance, needs };
+}
