@@ -23,6 +23,7 @@ const zones = [
     ),
     message: 'Imports run one way: see docs/architecture.md.',
   })),
+  { target: './components', from: './services/navigation.ts', message: 'Take a callback prop.' },
   { target: ['./index.tsx', './root.tsx'], from: ['./dev', './test', './server'] },
   {
     target: ['./app', './components', './stores', './root.tsx'],

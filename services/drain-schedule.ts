@@ -1,10 +1,11 @@
 import { addDays } from 'date-fns/addDays';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { setHours } from 'date-fns/setHours';
 import { startOfDay } from 'date-fns/startOfDay';
 import type { BodySpec } from '../types/body';
 import type { Range } from '../types/readings';
-import type { BodyLog } from '../types/records';
-import { DAY_MS, isSaved } from './body-log';
+import type { BodyLog, DrainEvent } from '../types/records';
+import { DAY_MS, MINUTE_MS, isSaved } from './body-log';
 
 export const MAX_POOL_HARDNESS_PPM = 600;
 
@@ -38,6 +39,19 @@ function findLatestHardness({ tests, lastDrain }: BodyLog): number | null {
   const test = [latest, ...earlier].find(({ readings }) => readings.hardness !== null);
   return test && Date.parse(test.takenAt) >= sinceMs ? test.readings.hardness : null;
 }
+
+/** The time to record for a drain `daysAgo` calendar days before `now`. Past days use noon. */
+export const getDrainTime = (daysAgo: number, now: Date): Date =>
+  daysAgo === 0 ? now : setHours(startOfDay(addDays(now, -daysAgo)), 12);
+
+/** A second drain within this interval is a repeated request, not another refill. */
+const REPEAT_WINDOW_MS = 10 * MINUTE_MS;
+
+export const isJustLogged = (drain: DrainEvent | null, at: Date): boolean =>
+  drain !== null && Math.abs(at.getTime() - Date.parse(drain.at)) < REPEAT_WINDOW_MS;
+
+export const isDrainDue = (schedule: DrainSchedule): boolean =>
+  schedule.kind === 'partialChange' || (schedule.kind === 'due' && schedule.daysLeft <= 0);
 
 export function getDrainSchedule(body: BatherLoad, log: BodyLog, now: Date): DrainSchedule {
   if (body.type === 'pool') {

@@ -16,8 +16,8 @@ export interface DraftActions {
   ): void;
   /** Preloads the tests within `DOSE_LOOKBACK_MS`, so that `planDraft` needs no file reads. */
   prepareDraft(bodyId: string): Promise<boolean>;
-  /** Resolves to the test's id once it has a plan. */
-  planDraft(bodyId: string): Promise<string | null>;
+  /** Resolves to the planned draft, or to the reason why there is none. */
+  planDraft(bodyId: string): Promise<WaterTest | 'nothingTested' | 'storageError'>;
 }
 
 export function createDraftActions(core: Core): DraftActions {
@@ -78,11 +78,11 @@ export function createDraftActions(core: Core): DraftActions {
     },
 
     async planDraft(bodyId) {
-      if (!(await prepareDraft(bodyId))) return null;
+      if (!(await prepareDraft(bodyId))) return 'storageError';
       const state = store.getState();
       const [body, draft] = [findBody(state, bodyId), getDraft(bodyId)];
-      if (!body || !draft) return null;
-      if (hasTicks(draft)) return draft.id;
+      if (!body || !draft) return 'nothingTested';
+      if (hasTicks(draft)) return draft;
 
       const test = {
         ...draft,
@@ -95,9 +95,10 @@ export function createDraftActions(core: Core): DraftActions {
         firstFill: false,
         previousSteps: [],
       });
-      if ('refused' in plan) return null;
-      saveDraftInBackground({ ...test, plan });
-      return test.id;
+      if ('refused' in plan) return plan.refused;
+      const plannedDraft = { ...test, plan };
+      saveDraftInBackground(plannedDraft);
+      return plannedDraft;
     },
   };
 }

@@ -1,5 +1,5 @@
 import { createTimelineId } from '../database/timeline';
-import { MINUTE_MS } from '../services/body-log';
+import { isJustLogged } from '../services/drain-schedule';
 import { getOpenFirstFill, planFirstFill } from '../services/first-fill';
 import { setPortionsDone } from '../services/plan-progress';
 import type { WaterBody } from '../types/body';
@@ -9,6 +9,7 @@ import type { DrainEvent } from '../types/records';
 import { saveProductChoice } from './body-actions';
 import type { Core } from './core';
 import { readLastDrain } from './history-loading';
+import { requestReminderPermission } from './settings-actions';
 import { findBody, getLog } from './state';
 
 export interface DrainActions {
@@ -53,14 +54,16 @@ export function createDrainActions(core: Core): DrainActions {
     });
 
   return {
-    logDrain: (bodyId, at, source) =>
-      core.runMutation(async () => {
-        const last = getLastDrain(bodyId);
-        const isRepeatedTap = last && Math.abs(at.getTime() - Date.parse(last.at)) < MINUTE_MS;
-        if (isRepeatedTap || !findBody(store.getState(), bodyId)) return;
+    async logDrain(bodyId, at, source) {
+      const isSaved = await core.runMutation(async () => {
+        if (isJustLogged(getLastDrain(bodyId), at) || !findBody(store.getState(), bodyId)) return;
         const id = createTimelineId(at, core.services.createId());
         await persistDrain({ id, bodyId, at: at.toISOString(), source, firstFill: null });
-      }),
+      });
+      const hasDueDate = findBody(store.getState(), bodyId)?.type !== 'pool';
+      if (isSaved && hasDueDate) await requestReminderPermission(core);
+      return isSaved;
+    },
 
     undoDrain: (drain) =>
       core.runMutation(async () => {

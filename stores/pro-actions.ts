@@ -2,8 +2,9 @@ import type { PurchaseResult, RestoreResult } from '../types/services';
 import type { Core } from './core';
 
 export interface ProActions {
-  /** Resolves to false if the store is unreachable, leaving `proOwned` unchanged. */
-  refreshPro(): Promise<boolean>;
+  /** Leaves `proOwned` unchanged if the store is unreachable. */
+  refreshPro(): Promise<void>;
+  loadProPrice(): Promise<void>;
   buyPro(): Promise<PurchaseResult>;
   restorePro(): Promise<RestoreResult>;
 }
@@ -24,7 +25,12 @@ export function createProActions(core: Core): ProActions {
       const status = await billing.getStatus().catch(() => null);
       // A stale response must not overwrite the result of a later purchase.
       if (status && requestVersion === statusVersion) setOwned(status.proOwned);
-      return status !== null;
+    },
+
+    async loadProPrice() {
+      core.store.setState({ proPrice: 'loading' });
+      const text = await billing.getPrice().catch(() => null);
+      core.store.setState({ proPrice: text === null ? 'unreachable' : { text } });
     },
 
     async buyPro() {

@@ -1,12 +1,17 @@
-import type { Settings } from '../types/records';
+import type { Preferences } from '../types/records';
 import type { Core } from './core';
 import { createInitialState } from './state';
 
+/** Does nothing while `remindersOn` is false. */
+export async function requestReminderPermission({ store, services }: Core): Promise<void> {
+  if (!store.getState().settings.remindersOn) return;
+  const remindersAllowed = await services.reminders.requestPermission().catch(() => false);
+  store.setState({ remindersAllowed });
+}
+
 export interface SettingsActions {
-  changeSettings(
-    changes: Partial<Pick<Settings, 'units' | 'remindersOn' | 'aiEnabled' | 'aiConsent'>>,
-  ): Promise<boolean>;
-  /** Asks for permission if reminders are on and do not have it yet. */
+  changeSettings(changes: Partial<Preferences>): Promise<boolean>;
+  /** Shows the permission prompt, or the system settings if the prompt is blocked. */
   allowReminders(): Promise<void>;
   dismissProblems(): void;
   dismissSaveFailure(): void;
@@ -16,13 +21,15 @@ export interface SettingsActions {
 export function createSettingsActions(core: Core): SettingsActions {
   const { store, services } = core;
   return {
-    changeSettings: (changes) => core.runMutation(() => core.saveSettings(changes)),
+    async changeSettings(changes) {
+      const isSaved = await core.runMutation(() => core.saveSettings(changes));
+      if (changes.remindersOn) await requestReminderPermission(core);
+      return isSaved;
+    },
 
     async allowReminders() {
-      if (!store.getState().settings.remindersOn) return;
-      store.setState({
-        remindersAllowed: await services.reminders.requestPermission().catch(() => false),
-      });
+      await services.reminders.openSettingsIfBlocked();
+      await requestReminderPermission(core);
     },
 
     dismissProblems() {

@@ -2,7 +2,7 @@ import { EMPTY_LOG } from '../services/body-log';
 import type { WaterBody } from '../types/body';
 import type { UnitSystem } from '../types/dose-step';
 import type { BodyLog, FileProblem, Settings } from '../types/records';
-import type { AdviceResult, AiAccess } from '../types/services';
+import type { AdviceResult, AiAccess, PriceState } from '../types/services';
 
 export interface AppState {
   phase: 'loading' | 'ready' | 'failed';
@@ -13,6 +13,7 @@ export interface AppState {
   /** The last mutation failed to write. */
   saveFailed: boolean;
   remindersAllowed: boolean;
+  proPrice: PriceState;
   /** Backend responses since launch, keyed by test id or trend key. */
   advice: Record<string, AdviceResult | 'loading' | undefined>;
 }
@@ -33,6 +34,7 @@ export const createInitialState = (units: UnitSystem): AppState => ({
   problems: [],
   saveFailed: false,
   remindersAllowed: false,
+  proPrice: 'loading',
   advice: {},
 });
 

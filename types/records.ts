@@ -45,6 +45,9 @@ export const settingsSchema = z.object({
 });
 export type Settings = z.infer<typeof settingsSchema>;
 
+/** The settings that the owner sets directly. */
+export type Preferences = Pick<Settings, 'units' | 'remindersOn' | 'aiEnabled' | 'aiConsent'>;
+
 /** What is in memory of one body's past. */
 export interface BodyLog {
   /** Newest first, in every state, with no gaps. It reaches at least the latest saved test. */

@@ -27,6 +27,8 @@ export interface Reminders {
   isAllowed(): Promise<boolean>;
   /** Shows the system permission prompt if it can still be shown. */
   requestPermission(): Promise<boolean>;
+  /** Opens the system settings if the prompt can no longer be shown. Otherwise does nothing. */
+  openSettingsIfBlocked(): Promise<void>;
   /** Makes these the only scheduled reminders. */
   replaceAll(reminders: Reminder[]): Promise<void>;
   /** Removes scheduled and delivered reminders. */
@@ -37,6 +39,8 @@ export interface Reminders {
 
 export type PurchaseResult = 'owned' | 'pending' | 'cancelled' | 'failed' | 'unreachable';
 export type RestoreResult = 'owned' | 'pending' | 'notOwned' | 'cancelled' | 'unreachable';
+
+export type PriceState = 'loading' | 'unreachable' | { text: string };
 
 export interface Billing {
   /** Whether this store shares the purchase with the buyer's family. */

@@ -18,9 +18,6 @@ import { countedReadings } from './ranges';
 import { runStages } from './run-stages';
 import { schedule } from './schedule';
 
-export const hasAnyReading = (readings: Readings): boolean =>
-  readings.sanitizerOffScale || READINGS.some((reading) => readings[reading] !== null);
-
 export const basisOf = ({ type, volumeLitres, sanitizer, ozoneOrUv, ranges }: Basis): Basis => ({
   type,
   volumeLitres,
@@ -45,18 +42,19 @@ export function planTreatment(request: PlanRequest): Plan | Refusal {
   const readings = firstFill ? fillReadings(body) : clamped(request.readings);
   const condition = firstFill ? NORMAL_CONDITION : request.condition;
   const test = assess({ ...request, readings, condition });
-  if (!hasAnyReading(readings) && test.symptoms.length === 0) return { refused: 'nothingTested' };
-
-  const result = runStages(test);
-  const steps = schedule(body, result.treatment.steps);
-  const held = heldReadings(test, result);
-  const expected = expectedWater(test, result.treatment);
   const findings = Object.values(test.findings);
   const diagnoses = diagnose(test);
 
   const statuses = [...findings, ...diagnoses].map(({ status }) => status);
   if (test.conflicts.length > 0 || test.hasChloramines) statuses.push('adjust');
   if (test.sanitizerVeryHigh) statuses.push('urgent');
+  // Readings that do not count for this body, such as total chlorine alone, must not give Balanced.
+  if (statuses.length === 0) return { refused: 'nothingTested' };
+
+  const result = runStages(test);
+  const steps = schedule(body, result.treatment.steps);
+  const held = heldReadings(test, result);
+  const expected = expectedWater(test, result.treatment);
 
   const notes: Note[] = [...notesOf(test), ...result.notes];
   if (condition.deposits === 'scale')

@@ -1,4 +1,4 @@
-import type { BodySpec, VolumeUnit } from '../../types/body';
+import type { BodySpec, VolumeUnit, WaterBody } from '../../types/body';
 import type { Unit } from '../../types/dose-step';
 import {
   RATE_LIMITS,
@@ -30,6 +30,19 @@ type Result = FormResult<ProductForm, ProductChoice>;
 
 export const getLabelUnits = (product: Product): [us: Unit, metric: Unit, ...Unit[]] =>
   POWDER_DENSITY[product] ? ['oz', 'g', 'lb', 'tbsp'] : ['floz', 'ml', 'tbsp', 'l'];
+
+export function createProductForm(body: WaterBody, product: Product): ProductForm {
+  const [usUnit, metricUnit] = getLabelUnits(product);
+  return {
+    product,
+    percent: hasStrength(product) ? String(figureOf(body, product)) : '',
+    amount: '',
+    amountUnit: body.displayUnit === 'usGallons' ? usUnit : metricUnit,
+    volume: '',
+    volumeUnit: body.displayUnit,
+    ppb: '',
+  };
+}
 
 /** The product as it is most often sold. */
 export const getDefaultChoice = (body: BodySpec, product: Product): ProductChoice => ({

@@ -44,6 +44,9 @@ export const describeReminder = ({ name }: WaterBody): { title: string; text: st
   text: 'The water is due for a change today.',
 });
 
+export const FULL_REFILL_ONLY_TEXT =
+  'Log only a complete refill. If you replaced just part of the water, take a new test instead.';
+
 const DISCHARGE_TIP =
   'Let the sanitizer fall to zero first, and send the water to a sewer, not a storm drain.';
 const SPA_TIPS = [

@@ -33,6 +33,13 @@ export function describeSoakReason({ code, value = 0 }: SoakReason, basis: Basis
   return texts[code];
 }
 
+/** "The products need time" is omitted beside a more specific reason to wait. */
+export function describeSoakReasons({ soakReasons, basis }: Plan): string[] {
+  return soakReasons
+    .filter(({ code }, index) => code !== 'stepsPlanned' || index === 0)
+    .map((reason) => describeSoakReason(reason, basis));
+}
+
 /** The answer to "can I get in?" at this moment. Only a current test can say yes. */
 export function getSoakHeadline(plan: Plan, validity: Validity): string {
   const stayOut = plan.flags.includes('doNotSoak') ? 'Do not soak' : 'Stay out of the water';

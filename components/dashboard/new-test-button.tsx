@@ -1,0 +1,55 @@
+import { useState, type ReactNode } from 'react';
+import { formatAge } from '../../services/wording/time';
+import type { WaterTest } from '../../types/records';
+import { Button } from '../ui/button';
+import { Dialog } from '../ui/dialog';
+import { Text } from '../ui/text';
+
+export interface NewTestActions {
+  onStartTest(): void;
+  onResumeDraft(draft: WaterTest): void;
+  /** Gives `draft` its final `state`, then starts a new test. */
+  onReplaceDraft(draft: WaterTest, state: 'saved' | 'discarded'): void;
+}
+
+interface Props extends NewTestActions {
+  draft?: WaterTest;
+  now: Date;
+}
+
+export function NewTestButton({
+  draft,
+  now,
+  onStartTest,
+  onResumeDraft,
+  onReplaceDraft,
+}: Props): ReactNode {
+  const [isAsking, setIsAsking] = useState(false);
+  const closeBefore = (callback: () => void) => (): void => {
+    setIsAsking(false);
+    callback();
+  };
+  return (
+    <>
+      <Button label="New test" onPress={draft ? () => setIsAsking(true) : onStartTest} />
+      {draft && isAsking && (
+        <Dialog title="You have an unsaved test" onClose={() => setIsAsking(false)}>
+          <Text>You started it {formatAge(draft.takenAt, now)}.</Text>
+          <Button label="Continue that test" onPress={closeBefore(() => onResumeDraft(draft))} />
+          {draft.plan && (
+            <Button
+              variant="secondary"
+              label="Save it and start a new one"
+              onPress={closeBefore(() => onReplaceDraft(draft, 'saved'))}
+            />
+          )}
+          <Button
+            variant="destructive"
+            label="Discard it and start over"
+            onPress={closeBefore(() => onReplaceDraft(draft, 'discarded'))}
+          />
+        </Dialog>
+      )}
+    </>
+  );
+}

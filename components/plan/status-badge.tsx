@@ -1,0 +1,42 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { STATUS_NAMES } from '../../services/wording/names';
+import type { Status } from '../../types/plan';
+import { Icon, type IconName } from '../ui/icon';
+import { Row } from '../ui/layout';
+import { Text } from '../ui/text';
+import { RADIUS, SPACING, useColors } from '../ui/theme';
+
+const STATUS_ICONS: Record<Status, IconName> = {
+  balanced: 'circleCheck',
+  fair: 'info',
+  adjust: 'slidersHorizontal',
+  urgent: 'octagonAlert',
+};
+
+export function StatusTitle({ status }: { status: Status }): ReactNode {
+  return (
+    <Row>
+      <Icon name={STATUS_ICONS[status]} color={status} size={24} />
+      <Text variant="title" color={status}>
+        {STATUS_NAMES[status]}
+      </Text>
+    </Row>
+  );
+}
+
+export function StatusBadge({ status }: { status: Status }): ReactNode {
+  const backgroundColor = useColors()[`${status}Surface`];
+  return (
+    <Row gap="xs" style={[styles.badge, { backgroundColor }]}>
+      <Icon name={STATUS_ICONS[status]} color={status} size={16} />
+      <Text variant="label" color={status}>
+        {STATUS_NAMES[status]}
+      </Text>
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  badge: { paddingHorizontal: SPACING.sm, paddingVertical: 2, borderRadius: RADIUS.pill },
+});

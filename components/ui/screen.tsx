@@ -1,0 +1,90 @@
+import type { PropsWithChildren, ReactNode } from 'react';
+import { KeyboardAvoidingView, ScrollView, StyleSheet } from 'react-native';
+import { SafeAreaView } from 'react-native-safe-area-context';
+import { IconButton } from './button';
+import { Column, Row } from './layout';
+import { Heading, Text } from './text';
+import { MAX_CONTENT_WIDTH, SPACING, useColors } from './theme';
+
+interface HeaderProps {
+  title: string;
+  subtitle?: string;
+  onBack(): void;
+}
+
+export function ScreenHeader({ title, subtitle, onBack }: HeaderProps): ReactNode {
+  return (
+    <Row gap="xs">
+      <IconButton icon="chevronLeft" label="Back" onPress={onBack} style={styles.backButton} />
+      <Column fill>
+        <Heading level={1} variant="title">
+          {title}
+        </Heading>
+        {subtitle && (
+          <Text variant="caption" color="muted" numberOfLines={2}>
+            {subtitle}
+          </Text>
+        )}
+      </Column>
+    </Row>
+  );
+}
+
+interface FrameProps extends PropsWithChildren {
+  header?: ReactNode;
+  /** The main action. It stays above the home indicator and the keyboard. */
+  footer?: ReactNode;
+  sidebar?: ReactNode;
+}
+
+/** A screen whose `children` do their own scrolling. Give them `SCROLL_CONTENT_STYLE`. */
+export function ScreenFrame({ header, footer, sidebar, children }: FrameProps): ReactNode {
+  const backgroundColor = useColors().background;
+  return (
+    <SafeAreaView style={[styles.screen, { backgroundColor }]}>
+      {sidebar}
+      {/* Android draws edge to edge and does not resize for the keyboard, so it needs padding too. */}
+      <KeyboardAvoidingView behavior="padding" style={styles.main}>
+        {header && <Column style={[styles.column, styles.header]}>{header}</Column>}
+        {children}
+        {footer && (
+          <Column gap="sm" style={[styles.column, styles.footer]}>
+            {footer}
+          </Column>
+        )}
+      </KeyboardAvoidingView>
+    </SafeAreaView>
+  );
+}
+
+export function Screen({ children, ...frameProps }: FrameProps): ReactNode {
+  return (
+    <ScreenFrame {...frameProps}>
+      <ScrollView
+        tabIndex={0}
+        keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="interactive"
+        contentContainerStyle={SCROLL_CONTENT_STYLE}
+      >
+        {children}
+      </ScrollView>
+    </ScreenFrame>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: { flex: 1, flexDirection: 'row' },
+  main: { flex: 1 },
+  column: {
+    width: '100%',
+    maxWidth: MAX_CONTENT_WIDTH,
+    alignSelf: 'center',
+    paddingHorizontal: SPACING.lg,
+  },
+  header: { paddingTop: SPACING.md, paddingBottom: SPACING.sm },
+  backButton: { marginLeft: -SPACING.md },
+  content: { flexGrow: 1, gap: SPACING.md, paddingTop: SPACING.xs, paddingBottom: SPACING.lg },
+  footer: { paddingTop: SPACING.sm, paddingBottom: SPACING.lg },
+});
+
+export const SCROLL_CONTENT_STYLE = [styles.column, styles.content];
