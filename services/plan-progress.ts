@@ -43,6 +43,10 @@ export const findBypassedStep = (plan: Plan, step: DoseStep): DoseStep | undefin
       )
     : undefined;
 
+const startsWithAeration = ({ aerateToPh, effects }: DoseStep): boolean =>
+  aerateToPh !== null &&
+  !effects.some(({ reading, from }) => reading === 'pH' && from >= aerateToPh);
+
 export interface NextStep {
   step: DoseStep;
   inMin: number;
@@ -56,7 +60,7 @@ export function getNextStep(plan: Plan, now: Date): NextStep | null {
   }));
   const [first] = remaining;
   if (!first) return null;
-  const isInProgress = first.step.doneAt.length > 0 || first.step.aerateToPh !== null;
+  const isInProgress = first.step.doneAt.length > 0 || startsWithAeration(first.step);
   const isBlocking = first.inMin > MIXING_MIN || (isSlow(first.step) && isInProgress);
   return (isBlocking && remaining.find(({ step }) => neverWaits(step))) || first;
 }

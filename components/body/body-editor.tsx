@@ -72,6 +72,7 @@ export function BodyEditor(props: Props): ReactNode {
           control={control}
           name="type"
           label="Type"
+          isPaired
           options={BODY_TYPES}
           getOptionName={(option) => BODY_TYPE_NAMES[option]}
         />

@@ -19,6 +19,7 @@ export function UsageFields({ control }: { control: BodyFormControl }): ReactNod
         control={control}
         name="fillSource"
         label="Fill water"
+        isPaired
         options={FILL_SOURCES}
         getOptionName={(option) => FILL_SOURCE_NAMES[option]}
       />

@@ -40,6 +40,7 @@ export function LogDrainDialog({ lastDrain, now, onLog, onClose }: Props): React
         <>
           <ChoiceGroup<number>
             label="When was it?"
+            isPaired
             options={Object.keys(PRESET_NAMES)
               .map(Number)
               .filter((days) => days <= limits.max)}

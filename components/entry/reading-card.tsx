@@ -1,5 +1,5 @@
 import { memo, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, useWindowDimensions } from 'react-native';
 import { sanitizerReading } from '../../services/dosing/ranges';
 import { getChipValues, getEntryRange, stepReading } from '../../services/strip-scales';
 import { READING_NAMES } from '../../services/wording/names';
@@ -14,6 +14,8 @@ import { Heading, Text } from '../ui/text';
 import { MIN_TARGET_SIZE, SPACING } from '../ui/theme';
 import { PadChips } from './pad-chips';
 
+const MIN_TITLE_WIDTH = 96;
+
 /** A number, null for "not tested", or a sanitizer pad that is darker than the chart's last. */
 export type ReadingEntry = number | null | 'offScale';
 
@@ -26,6 +28,7 @@ interface Props {
 
 export const ReadingCard = memo(function ReadingCard(props: Props): ReactNode {
   const { body, reading, entry, onChange } = props;
+  const { fontScale } = useWindowDimensions();
   const name = READING_NAMES[reading];
   const isOffScale = entry === 'offScale';
   const value = isOffScale ? null : entry;
@@ -34,7 +37,7 @@ export const ReadingCard = memo(function ReadingCard(props: Props): ReactNode {
   return (
     <Card gap="sm" style={styles.card}>
       <Row spread style={styles.header}>
-        <Column style={styles.title}>
+        <Column style={[styles.title, { flexBasis: MIN_TITLE_WIDTH * fontScale }]}>
           <Heading variant="label">{name}</Heading>
           <Text variant="caption" color="muted">
             {reading === 'totalCl'
@@ -87,7 +90,7 @@ export const ReadingCard = memo(function ReadingCard(props: Props): ReactNode {
 const styles = StyleSheet.create({
   card: { paddingVertical: SPACING.md },
   header: { columnGap: 0 },
-  title: { maxWidth: '100%' },
+  title: { flexGrow: 1, maxWidth: '100%' },
   controls: { gap: 0, marginLeft: 'auto' },
   clearSlot: { width: MIN_TARGET_SIZE },
 });

@@ -1,5 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { getNextStep } from '../../services/plan-progress';
+import { describeStepOrder } from '../../services/wording/plan-summary';
 import type { WaterBody } from '../../types/body';
 import type { Plan } from '../../types/plan';
 import type { Product, ProductChoice } from '../../types/products';
@@ -31,9 +32,10 @@ export function StepList(props: Props): ReactNode {
   const nextStep = isEditable ? getNextStep(plan, now) : null;
   return (
     <>
-      {isEditable && (
+      {nextStep && (
         <Text variant="caption" color="muted">
-          Go in order. Tap a step’s number or portion once it is in, and its wait starts.
+          {describeStepOrder(nextStep, plan)} Tap a step’s number or portion once it is in, and its
+          wait starts.
         </Text>
       )}
       <Column gap="md" role="list" aria-label="Steps">

@@ -13,13 +13,13 @@ interface ChipProps extends TouchableProps {
   isChecked: boolean;
 }
 
-export function Chip({ text, isChecked, ...props }: ChipProps): ReactNode {
+export function Chip({ text, isChecked, style, ...props }: ChipProps): ReactNode {
   const colors = useColors();
   const stateStyle = isChecked
     ? [styles.checkedChip, { backgroundColor: colors.brandSurface, borderColor: colors.brand }]
     : { borderColor: colors.line };
   return (
-    <Touchable aria-checked={isChecked} style={[styles.chip, stateStyle]} {...props}>
+    <Touchable aria-checked={isChecked} style={[styles.chip, stateStyle, style]} {...props}>
       {isChecked && <Icon name="check" color="brand" size={CHECK_SIZE} />}
       <Text>{text}</Text>
     </Touchable>
@@ -34,6 +34,8 @@ interface ChoiceGroupProps<T> {
   onChange(value: T): void;
   hint?: string;
   error?: string;
+  /** Lays the options out two to a row. */
+  isPaired?: boolean;
 }
 
 export function ChoiceGroup<T extends string | number>(props: ChoiceGroupProps<T>): ReactNode {
@@ -50,6 +52,7 @@ export function ChoiceGroup<T extends string | number>(props: ChoiceGroupProps<T
             text={getOptionName(option)}
             isChecked={option === value}
             onPress={() => onChange(option)}
+            style={props.isPaired && styles.pairedChip}
           />
         ))}
       </Row>
@@ -80,5 +83,6 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS.control,
     borderWidth: 1.5,
   },
+  pairedChip: { minWidth: '48%' },
   checkedChip: { paddingHorizontal: SPACING.xs },
 });

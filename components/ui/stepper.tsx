@@ -62,7 +62,7 @@ export function Stepper(props: StepperProps): ReactNode {
   const canDecrease = value === null || value > limits.min;
   const canIncrease = value === null || value < limits.max;
   return (
-    <Row gap="xs">
+    <Row style={styles.stepper}>
       <RepeatButton
         icon="minus"
         label={`Decrease ${label}`}
@@ -120,6 +120,13 @@ export function CountField({ onChange, ...props }: CountFieldProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  value: { minWidth: 68, minHeight: MIN_TARGET_SIZE, flexShrink: 1, justifyContent: 'center' },
+  stepper: { gap: 0 },
+  value: {
+    minWidth: 66,
+    paddingHorizontal: 2,
+    minHeight: MIN_TARGET_SIZE,
+    flexShrink: 1,
+    justifyContent: 'center',
+  },
   valueText: { textAlign: 'center' },
 });

@@ -30,7 +30,11 @@ export function VoiceScreen({ action, reply, button, onBack, children }: Props):
       footer={button && <Button {...button} />}
     >
       <Card tone="brand">
-        <Text variant="lead">{reply}</Text>
+        {reply.split('\n').map((paragraph, index) => (
+          <Text key={index} variant="lead">
+            {paragraph}
+          </Text>
+        ))}
       </Card>
       {children}
     </Screen>

@@ -1,5 +1,5 @@
 import type { Plan } from '../../types/plan';
-import type { NextStep } from '../plan-progress';
+import { getRemainingSteps, type NextStep } from '../plan-progress';
 import { compactTexts, formatCount, lowercaseFirst } from './grammar';
 import { getStepTitle } from './steps';
 import { formatDuration } from './time';
@@ -22,3 +22,8 @@ export function describeNextStep({ step, inMin }: NextStep, plan: Plan): string 
   const timing = inMin > 0 ? `in ${formatDuration(inMin)}` : 'now';
   return `Next: ${lowercaseFirst(getStepTitle(step, plan.basis))} ${timing}`;
 }
+
+export const describeStepOrder = ({ step }: NextStep, plan: Plan): string =>
+  step === getRemainingSteps(plan)[0]
+    ? 'Go in order.'
+    : `Step ${step.order} can’t wait for the slow ones, so do it next. Then go on in order.`;

@@ -91,9 +91,9 @@ function buildTestReplies(
   const needs = compactTexts(
     warning,
     tested,
-    retest ?? (formatSpokenSteps(plan, now).join(' ') || describeFinishedPlan(plan)),
+    retest ?? (formatSpokenSteps(plan, now).join('\n') || describeFinishedPlan(plan)),
   );
-  return [balance.join(' '), needs.join(' ')];
+  return [balance.join('\n'), needs.join('\n')];
 }
 
 export const NO_BODY_REPLY = 'You have no water body yet. Open Evenwater to add one.';
