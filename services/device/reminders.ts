@@ -14,6 +14,18 @@ async function ensureChannel(): Promise<void> {
   });
 }
 
+/** Android lets the user turn the channel off while the app's permission stays granted. */
+async function isChannelBlocked(): Promise<boolean> {
+  if (Platform.OS !== 'android') return false;
+  const channel = await Notifications.getNotificationChannelAsync(CHANNEL_ID);
+  return channel?.importance === Notifications.AndroidImportance.NONE;
+}
+
+async function isAllowed(): Promise<boolean> {
+  const { granted } = await Notifications.getPermissionsAsync();
+  return granted && !(await isChannelBlocked());
+}
+
 export function createDeviceReminders(): Reminders {
   // Without a handler, a reminder that fires while the app is open is dropped.
   Notifications.setNotificationHandler({
@@ -26,18 +38,19 @@ export function createDeviceReminders(): Reminders {
   });
 
   return {
-    isAllowed: async () => (await Notifications.getPermissionsAsync()).granted,
+    isAllowed,
 
     async requestPermission() {
       await ensureChannel();
       const { granted, canAskAgain } = await Notifications.getPermissionsAsync();
-      if (granted || !canAskAgain) return granted;
-      return (await Notifications.requestPermissionsAsync()).granted;
+      if (!granted && canAskAgain) await Notifications.requestPermissionsAsync();
+      return isAllowed();
     },
 
     async openSettingsIfBlocked() {
       const { granted, canAskAgain } = await Notifications.getPermissionsAsync();
-      if (!granted && !canAskAgain) await Linking.openSettings();
+      const isBlocked = granted ? await isChannelBlocked() : !canAskAgain;
+      if (isBlocked) await Linking.openSettings();
     },
 
     async replaceAll(reminders) {
