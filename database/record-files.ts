@@ -1,10 +1,13 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 import type { FileProblem } from '../types/records';
 import { parseJson, type AtomicFiles } from './atomic-files';
 
 const FORMAT_VERSION = 1;
 
-const envelopeSchema = z.object({ version: z.int().min(1), record: z.unknown().optional() });
+const envelopeSchema = z.object({
+  version: z.number().int().min(1),
+  record: z.unknown().optional(),
+});
 
 export type ProblemReporter = (problem: FileProblem) => void;
 
@@ -20,7 +23,7 @@ export const getJsonBaseNames = (names: string[]): string[] =>
 export function createRecordFiles<T>(
   files: AtomicFiles,
   record: FileProblem['record'],
-  schema: z.ZodType<T>,
+  schema: z.ZodType<T, z.ZodTypeDef, unknown>,
   reportProblem: ProblemReporter,
 ): RecordFiles<T> {
   return {

@@ -1,14 +1,14 @@
 import type { ExpoConfig } from 'expo/config';
 import { expo } from '../app.json';
 
-const { name, slug, version, scheme, userInterfaceStyle } = expo;
+const { name, slug, version, scheme } = expo;
 
 const config: ExpoConfig = {
   name,
   slug,
   version,
   scheme,
-  userInterfaceStyle,
+
   platforms: ['web'],
   web: { bundler: 'metro', output: 'single', favicon: '../assets/icon.png' },
 };

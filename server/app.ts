@@ -4,7 +4,7 @@ import { bodyLimit } from 'hono/body-limit';
 import { HTTPException } from 'hono/http-exception';
 import type { Logger } from 'pino';
 import { RateLimiterMemory, type RateLimiterAbstract } from 'rate-limiter-flexible';
-import { z } from 'zod';
+import { z } from 'zod/v3';
 import {
   APP_STORES,
   STORE_HEADER,
@@ -50,7 +50,7 @@ async function enforceLimit(
 }
 
 function rejectInvalidBody(
-  result: { success: true } | { success: false; error: z.core.$ZodError },
+  result: { success: true } | { success: false; error: z.ZodError },
 ): void {
   if (result.success) return;
   const [issue] = result.error.issues;

@@ -1,16 +1,19 @@
 import { X509Certificate, createPrivateKey } from 'node:crypto';
 import { readFileSync } from 'node:fs';
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
-const requiredText = z.string({ error: 'is not set' });
+const requiredText = z.string({ required_error: 'is not set' });
 
-const createUrlSchema = (protocol: RegExp, description: string): z.ZodType<string, string> =>
+const createUrlSchema = (
+  protocol: RegExp,
+  description: string,
+): z.ZodType<string, z.ZodTypeDef, string> =>
   requiredText.refine(
     (value) => URL.canParse(value) && protocol.test(value),
     `must be ${description}`,
   );
 
-const createIntegerSchema = (min: number, max: number): z.ZodType<number, string> =>
+const createIntegerSchema = (min: number, max: number): z.ZodType<number, z.ZodTypeDef, string> =>
   requiredText
     .transform(Number)
     .refine(
@@ -22,7 +25,7 @@ const createIntegerSchema = (min: number, max: number): z.ZodType<number, string
 function createFileSchema<T>(
   description: string,
   parseContent: (content: Buffer) => T,
-): z.ZodType<T, string> {
+): z.ZodType<T, z.ZodTypeDef, string> {
   return requiredText.transform((path, context) => {
     try {
       return parseContent(readFileSync(path));
@@ -57,10 +60,10 @@ const configSchema = z.object({
   // No default is safe: too low puts all clients in one bucket, too high lets them spoof it.
   TRUSTED_PROXY_COUNT: createIntegerSchema(0, 10),
   HOST: z.string().default('0.0.0.0'),
-  PORT: createIntegerSchema(0, 65_535).default(8787),
-  DAILY_QUOTA: createIntegerSchema(1, 1_000_000).default(40),
-  SANDBOX_DAILY_QUOTA: createIntegerSchema(1, 1_000_000).default(10),
-  ADDRESS_REQUESTS_PER_MINUTE: createIntegerSchema(1, 1_000_000).default(60),
+  PORT: createIntegerSchema(0, 65_535).default('8787'),
+  DAILY_QUOTA: createIntegerSchema(1, 1_000_000).default('40'),
+  SANDBOX_DAILY_QUOTA: createIntegerSchema(1, 1_000_000).default('10'),
+  ADDRESS_REQUESTS_PER_MINUTE: createIntegerSchema(1, 1_000_000).default('60'),
 });
 export type Config = z.infer<typeof configSchema>;
 

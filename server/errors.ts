@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 const errorCodesSchema = z.object({
   code: z.union([z.string(), z.number()]).optional(),

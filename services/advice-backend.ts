@@ -1,4 +1,4 @@
-import type { z } from 'zod';
+import type { z } from 'zod/v3';
 import {
   STORE_HEADER,
   adviceReplySchema,
@@ -34,7 +34,7 @@ export function createAdviceBackend(baseUrl: string): AdviceBackend {
     path: string,
     request: object,
     { store, token }: Entitlement,
-    reply: z.ZodType<string>,
+    reply: z.ZodType<string, z.ZodTypeDef, unknown>,
   ): Promise<AdviceResult> {
     const controller = new AbortController();
     const timer = setTimeout(() => controller.abort(), TIMEOUT_MS);

@@ -1,7 +1,7 @@
 import type { Basis, Plan } from '../types/plan';
 import { RANGED_READINGS } from '../types/readings';
 import type { BodyLog, PlannedTest } from '../types/records';
-import { DAY_MS, HOUR_MS, findLatestSaved, listDoseEvents } from './body-log';
+import { DAY_MS, HOUR_MS, findLatestSaved, hasTicks, listDoseEvents } from './body-log';
 import { basisOf } from './dosing/plan-treatment';
 
 /** Whether a test still describes the water, and if not, the cause. */
@@ -29,3 +29,7 @@ export function getValidity(test: PlannedTest, body: Basis, log: BodyLog, now: D
 /** A plan can run for days, so age alone does not close it. */
 export const isOpen = (validity: Validity): boolean =>
   validity === 'current' || validity === 'aged';
+
+/** An aged plan should be finished if it was started, and replaced by a new test if not. */
+export const isActionable = (test: PlannedTest, validity: Validity): boolean =>
+  validity === 'current' || (validity === 'aged' && hasTicks(test));

@@ -11,7 +11,9 @@ export interface Core {
   store: StoreApi<AppState>;
   /** Runs `task` on the serial storage queue. */
   enqueue<T>(task: () => Promise<T>): Promise<T>;
-  /** Enqueues `task` and records its outcome in `saveFailed`. Resolves to true on success. */
+  /** Enqueues `task` and sets `saveFailed` if it rejects. Resolves to true on success. */
+  runTask(task: () => Promise<void>): Promise<boolean>;
+  /** `runTask` for a change that the owner made. Success also clears `saveFailed`. */
   runMutation(task: () => Promise<void>): Promise<boolean>;
   updateLog(bodyId: string, update: (log: BodyLog) => Partial<BodyLog>): void;
   cacheTest(test: WaterTest): void;
@@ -48,13 +50,20 @@ export function createCore(services: Services): Core {
     store,
     enqueue: createQueue(),
 
+    async runTask(task) {
+      try {
+        await core.enqueue(task);
+        return true;
+      } catch {
+        store.setState({ saveFailed: true });
+        return false;
+      }
+    },
+
     async runMutation(task) {
-      const saved = await core.enqueue(task).then(
-        () => true,
-        () => false,
-      );
-      if (store.getState().saveFailed === saved) store.setState({ saveFailed: !saved });
-      return saved;
+      const isSaved = await core.runTask(task);
+      if (isSaved && store.getState().saveFailed) store.setState({ saveFailed: false });
+      return isSaved;
     },
 
     updateLog(bodyId, update) {

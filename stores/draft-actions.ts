@@ -53,7 +53,7 @@ export function createDraftActions(core: Core): DraftActions {
   }
 
   const prepareDraft = (bodyId: string): Promise<boolean> =>
-    core.runMutation(async () => {
+    core.runTask(async () => {
       const draft = getDraft(bodyId);
       const takenMs = draft ? Date.parse(draft.takenAt) : Date.now();
       await extendLog(core, bodyId, matchSavedBefore(takenMs - DOSE_LOOKBACK_MS));

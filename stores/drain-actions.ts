@@ -86,6 +86,6 @@ export function createDrainActions(core: Core): DrainActions {
         ),
       ),
 
-    applyVoiceInbox: () => core.runMutation(processInbox),
+    applyVoiceInbox: () => core.runTask(processInbox),
   };
 }

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 import { bodySpecSchema } from './body';
 import { conditionSchema } from './condition';
 import { doseStepSchema } from './dose-step';
@@ -24,7 +24,7 @@ export const MAX_TREND_TESTS = 120;
 
 /** A test as it leaves the phone: codes and numbers, with no name, id, amount or free text. */
 const sharedTestSchema = z.object({
-  takenAt: z.iso.datetime(),
+  takenAt: z.string().datetime(),
   readings: readingsSchema,
   condition: conditionSchema,
   status: planSchema.shape.status,
@@ -35,7 +35,7 @@ const sharedTestSchema = z.object({
     .array(
       doseStepSchema
         .pick({ purpose: true, chemical: true, times: true })
-        .extend({ timesDone: z.int().min(0).max(5) }),
+        .extend({ timesDone: z.number().int().min(0).max(5) }),
     )
     .max(30),
 });

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 import { productPreferencesSchema } from './products';
 import {
   MAX_SAFE_SANITIZER_PPM,
@@ -47,7 +47,7 @@ export const OWN_RANGE_LIMITS: Record<RangedReading, Range> = {
 const within = ({ min, max }: Range): z.ZodNumber => z.number().min(min).max(max);
 
 const ownRangesSchema = z
-  .partialRecord(z.enum(RANGED_READINGS), rangeSchema)
+  .record(z.enum(RANGED_READINGS), rangeSchema)
   .superRefine((ranges, context) => {
     for (const reading of RANGED_READINGS) {
       const range = ranges[reading];
@@ -69,7 +69,7 @@ export const bodySpecSchema = z.object({
   usesPerWeek: within(BODY_LIMITS.usesPerWeek).int().default(3),
   ozoneOrUv: z.boolean().default(false),
   ranges: ownRangesSchema.default({}),
-  products: productPreferencesSchema.prefault({}),
+  products: productPreferencesSchema.default({}),
 });
 export type BodySpec = z.infer<typeof bodySpecSchema>;
 
@@ -81,7 +81,7 @@ export const waterBodySchema = bodySpecSchema.extend({
   id: idSchema,
   name: z.string().min(1),
   displayUnit: z.enum(VOLUME_UNITS),
-  createdAt: z.iso.datetime(),
+  createdAt: z.string().datetime(),
 });
 export type WaterBody = z.infer<typeof waterBodySchema>;
 

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 /** The first choice of each area is normal water. */
 export const CONDITION_CHOICES = {

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 import { CHEMICALS } from './products';
 import { RANGED_READINGS } from './readings';
 
@@ -43,20 +43,20 @@ const effectSchema = z.object({
 export type Effect = z.infer<typeof effectSchema>;
 
 export const doseStepSchema = z.object({
-  order: z.int(),
+  order: z.number().int(),
   /** Steps that share a number can be added together. */
-  group: z.int(),
+  group: z.number().int(),
   purpose: z.enum(PURPOSES),
   chemical: z.enum(CHEMICALS),
   /** One portion, exactly as shown. Null for air. */
   amount: decimalText.nullable(),
   unit: z.enum(UNITS).nullable(),
   secondMeasure: measureSchema.nullable(),
-  times: z.int().min(1).max(5),
+  times: z.number().int().min(1).max(5),
   aerateToPh: z.number().nullable(),
   /** After each portion. For air, the time between two checks of the pH. */
-  waitMin: z.int(),
-  startAfterMin: z.int(),
+  waitMin: z.number().int(),
+  startAfterMin: z.number().int(),
   jets: z.enum(['on', 'off', 'any']),
   effects: z.array(effectSchema),
   /** The formula's inputs: change × litres ÷ 1,000 × factor, over all portions, before rounding. */
@@ -67,6 +67,6 @@ export const doseStepSchema = z.object({
   /** The amount rests on a reading that was assumed. */
   estimate: z.boolean(),
   /** When each portion was ticked. */
-  doneAt: z.array(z.iso.datetime()),
+  doneAt: z.array(z.string().datetime()),
 });
 export type DoseStep = z.infer<typeof doseStepSchema>;

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 import { bodySpecSchema } from './body';
 import { SYMPTOMS, conditionSchema } from './condition';
 import { UNIT_SYSTEMS, doseStepSchema } from './dose-step';
@@ -23,8 +23,8 @@ export type RecentDose = z.infer<typeof recentDoseSchema>;
 
 export const planRequestSchema = z.object({
   body: bodySpecSchema,
-  readings: readingsSchema.prefault({}),
-  condition: conditionSchema.prefault({}),
+  readings: readingsSchema.default({}),
+  condition: conditionSchema.default({}),
   recentDoses: z.array(recentDoseSchema).default([]),
   units: z.enum(UNIT_SYSTEMS).default('us'),
   /** Plan for fresh fill water, in place of the readings and condition. */
@@ -85,7 +85,7 @@ export const planSchema = z.object({
   steps: z.array(doseStepSchema),
   held: z.array(heldSchema),
   /** The water after all steps, for each reading that can be predicted. */
-  expected: z.partialRecord(z.enum([...RANGED_READINGS, 'saturationIndex']), z.number()),
+  expected: z.record(z.enum([...RANGED_READINGS, 'saturationIndex']), z.number()),
   findings: z.array(findingSchema),
   notTested: z.array(z.enum(RANGED_READINGS)),
   diagnoses: z.array(diagnosisSchema),

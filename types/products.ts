@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 import type { Range } from './readings';
 
 export const ACIDS = ['sodiumBisulfate', 'muriaticAcid'] as const;
@@ -64,8 +64,8 @@ export const RATE_LIMITS: Record<RateProduct, Range> = {
 export const productPreferencesSchema = z.strictObject({
   acid: z.enum(ACIDS).nullable().default(null),
   chlorine: z.enum(CHLORINES).nullable().default(null),
-  strengths: z.partialRecord(z.enum(STRENGTH_PRODUCTS), z.number().min(1).max(100)).default({}),
-  rates: z.partialRecord(z.enum(RATE_PRODUCTS), z.number().positive().max(400)).default({}),
+  strengths: z.record(z.enum(STRENGTH_PRODUCTS), z.number().min(1).max(100)).default({}),
+  rates: z.record(z.enum(RATE_PRODUCTS), z.number().positive().max(400)).default({}),
 });
 export type ProductPreferences = z.infer<typeof productPreferencesSchema>;
 

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 /** Readings that have an ideal range. Total chlorine only serves to find chloramines. */
 export const RANGED_READINGS = [
@@ -36,7 +36,7 @@ export const READING_LIMITS: Record<Reading, Range> = {
 export const SAFE_PH: Range = { min: 6.8, max: 8.2 };
 export const MAX_SAFE_SANITIZER_PPM = 10;
 
-const level = z.number().min(0).nullable().default(null);
+const level = z.number().finite().min(0).nullable().default(null);
 
 /** Null is "not tested", never zero. Strict, so that a misspelled name cannot pass for a blank. */
 export const readingsSchema = z.strictObject({

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 import { idSchema } from './body';
 import { conditionSchema } from './condition';
 import { UNIT_SYSTEMS } from './dose-step';
@@ -8,7 +8,7 @@ import { readingsSchema } from './readings';
 export const waterTestSchema = z.object({
   id: idSchema,
   bodyId: idSchema,
-  takenAt: z.iso.datetime(),
+  takenAt: z.string().datetime(),
   state: z.enum(['draft', 'saved', 'discarded']),
   readings: readingsSchema,
   condition: conditionSchema,
@@ -24,7 +24,7 @@ export type PlannedTest = WaterTest & { plan: Plan };
 export const drainEventSchema = z.object({
   id: idSchema,
   bodyId: idSchema,
-  at: z.iso.datetime(),
+  at: z.string().datetime(),
   source: z.enum(['app', 'voice']),
   /** Kept from its first tick, since those doses are then in the water. */
   firstFill: planSchema.nullable(),

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 import { idSchema } from './body';
 
 /** The files that the app and the App Intents in `modules/` pass to each other. */
@@ -28,8 +28,8 @@ export interface VoiceSnapshot {
 /** One drain, in `<id>.json` in the inbox. */
 export const inboxEventSchema = z.object({
   version: z.literal(1),
-  id: z.guid(),
+  id: z.string().uuid(),
   bodyId: idSchema,
-  at: z.iso.datetime(),
+  at: z.string().datetime(),
 });
 export type InboxEvent = z.infer<typeof inboxEventSchema>;

@@ -1,5 +1,5 @@
 import type { PropsWithChildren, ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { KeyboardAvoidingView, StyleSheet } from 'react-native';
 import { SafeAreaProvider, SafeAreaView } from 'react-native-safe-area-context';
 import { IconButton } from '../ui/button';
 import { Column, Row } from '../ui/layout';
@@ -11,14 +11,19 @@ export interface Banner {
   onDismiss(): void;
 }
 
-/** Wraps the navigator, and shows `banner` above whichever screen is open. */
+/** Keeps the navigator above the keyboard, and shows `banner` above whichever screen is open. */
 export function AppFrame({
   banner,
   children,
 }: PropsWithChildren<{ banner: Banner | null }>): ReactNode {
   const colors = useColors();
   return (
-    <Column fill role="main" style={{ backgroundColor: colors.background }}>
+    // Android draws edge to edge and does not resize for the keyboard, so it needs padding too.
+    <KeyboardAvoidingView
+      behavior="padding"
+      role="main"
+      style={[styles.frame, { backgroundColor: colors.background }]}
+    >
       {banner && (
         <SafeAreaView
           edges={['top', 'left', 'right']}
@@ -34,10 +39,11 @@ export function AppFrame({
       )}
       {/* A nested provider measures its own frame, so screens drop the top inset under a banner. */}
       <SafeAreaProvider>{children}</SafeAreaProvider>
-    </Column>
+    </KeyboardAvoidingView>
   );
 }
 
 const styles = StyleSheet.create({
+  frame: { flex: 1 },
   banner: { padding: SPACING.sm, paddingLeft: SPACING.lg },
 });

@@ -1,7 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { hasTicks } from '../../services/body-log';
-import { isOpen, type Validity } from '../../services/test-validity';
+import { isActionable, isOpen, type Validity } from '../../services/test-validity';
 import { compactTexts, formatList, lowercaseFirst } from '../../services/wording/grammar';
 import { READING_NAMES, STATUS_NAMES } from '../../services/wording/names';
 import { summarizePlan } from '../../services/wording/plan-summary';
@@ -90,7 +90,17 @@ export function ResultsScreen(props: Props): ReactNode {
         {describeSoakReasons(plan).map((reason) => (
           <Text key={reason}>{reason}</Text>
         ))}
-        {isOpen(validity) && <IconText icon="listChecks" color="text" text={summarizePlan(plan)} />}
+        {isOpen(validity) && (
+          <IconText
+            icon="listChecks"
+            color="text"
+            text={
+              isActionable(test, validity)
+                ? summarizePlan(plan)
+                : 'Test again before you add anything.'
+            }
+          />
+        )}
       </StatusCard>
       {warnings.map((warning) => (
         <Notice key={warning.title} tone="adjust" icon="triangleAlert" {...warning} />

@@ -1,5 +1,5 @@
 import type { PropsWithChildren, ReactNode } from 'react';
-import { KeyboardAvoidingView, ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { IconButton } from './button';
 import { Column, Row } from './layout';
@@ -43,8 +43,7 @@ export function ScreenFrame({ header, footer, sidebar, children }: FrameProps): 
   return (
     <SafeAreaView style={[styles.screen, { backgroundColor }]}>
       {sidebar}
-      {/* Android draws edge to edge and does not resize for the keyboard, so it needs padding too. */}
-      <KeyboardAvoidingView behavior="padding" style={styles.main}>
+      <Column fill>
         {header && <Column style={[styles.column, styles.header]}>{header}</Column>}
         {children}
         {footer && (
@@ -52,7 +51,7 @@ export function ScreenFrame({ header, footer, sidebar, children }: FrameProps): 
             {footer}
           </Column>
         )}
-      </KeyboardAvoidingView>
+      </Column>
     </SafeAreaView>
   );
 }
@@ -74,7 +73,7 @@ export function Screen({ children, ...frameProps }: FrameProps): ReactNode {
 
 const styles = StyleSheet.create({
   screen: { flex: 1, flexDirection: 'row' },
-  main: { flex: 1 },
+
   column: {
     width: '100%',
     maxWidth: MAX_CONTENT_WIDTH,

@@ -20,6 +20,7 @@ export function createGoogleVerifier({
       {
         timeout: STORE_TIMEOUT_MS,
         retry: false,
+        fetchImplementation: fetch,
         // Applies to this request only, so a 400 from the OAuth token endpoint still throws.
         validateStatus: (status) => status === 200 || INVALID_TOKEN_STATUSES.includes(status),
       },

@@ -67,7 +67,7 @@ export function getSoakHeadline(plan: Plan, validity: Validity): string {
 
 export const VALIDITY_TEXTS: Record<Validity, string | null> = {
   current: null,
-  aged: 'This test is more than a day old.',
+  aged: 'This test is more than a day old, and the water has changed since.',
   dosedSince: 'This plan is out of date: other products went in after this test.',
   bodyChanged: 'This plan is out of date: the water body’s details changed after this test.',
   drainedSince: 'This plan is out of date: the water was changed after this test.',

@@ -1,9 +1,10 @@
+import { addMinutes } from 'date-fns/addMinutes';
 import type { WaterBody } from '../../types/body';
 import type { DoseStep } from '../../types/dose-step';
 import type { Plan } from '../../types/plan';
 import type { BodyLog, PlannedTest } from '../../types/records';
 import type { VoiceReplies } from '../../types/voice';
-import { findLatestSaved } from '../body-log';
+import { findLatestSaved, hasTicks } from '../body-log';
 import { getNextStep, findBypassedStep, getRemainingSteps } from '../plan-progress';
 import { isOpen, getValidity } from '../test-validity';
 import { spellInteger } from './amounts';
@@ -12,7 +13,7 @@ import { capitalizeFirst, lowercaseFirst, compactTexts } from './grammar';
 import { READING_NAMES, STATUS_NAMES } from './names';
 import { VALIDITY_TEXTS, describeSoakReason } from './soak';
 import { formatSpokenStep } from './steps';
-import { formatDate } from './time';
+import { formatDate, formatDateTime } from './time';
 import { getWarnings } from './warnings';
 
 const STEP_OPENERS = ['First', 'Next', 'Then'];
@@ -50,12 +51,13 @@ function getStayOutWarning({ soak, soakReasons: [reason], basis }: Plan): string
 
 function formatSpokenSteps(plan: Plan, now: Date): string[] {
   // A listener cannot see that sanitizer goes ahead of a slow step, so it is spoken in its turn.
-  const next = getNextStep(plan, now)?.step;
+  const next = getNextStep(plan, now);
   const getSortKey = (step: DoseStep): number =>
-    step === next ? 0 : (findBypassedStep(plan, step)?.order ?? step.order - 0.5);
+    step === next?.step ? 0 : (findBypassedStep(plan, step)?.order ?? step.order - 0.5);
   const remaining = getRemainingSteps(plan).sort((a, b) => getSortKey(a) - getSortKey(b));
   const omittedCount = remaining.length - STEP_OPENERS.length;
   return compactTexts(
+    next && next.inMin > 0 && `Add nothing before ${formatDateTime(addMinutes(now, next.inMin))}.`,
     ...remaining
       .slice(0, STEP_OPENERS.length)
       .map((step, index) => `${STEP_OPENERS[index]}, ${formatSpokenStep(step, plan.basis)}.`),
@@ -88,9 +90,10 @@ function buildTestReplies(
     plan.soak === 'unknown' && warning,
     retest,
   );
+  const isUnstarted = !outOfDate && plan.steps.length > 0 && !hasTicks(test);
   const needs = compactTexts(
     warning,
-    tested,
+    isUnstarted ? `${tested} If that is more than a day ago, test again first.` : tested,
     retest ?? (formatSpokenSteps(plan, now).join('\n') || describeFinishedPlan(plan)),
   );
   return [balance.join('\n'), needs.join('\n')];
