@@ -12,6 +12,12 @@ import { useActions, useAppState, useServices } from '../stores/context';
 /** Puts the dashboard under a deep-linked screen, so that Back always has a destination. */
 export const unstable_settings = { anchor: 'index' };
 
+/** Catches errors in the navigator itself. `retry` mounts it again. */
+export function ErrorBoundary({ retry }: ErrorBoundaryProps): ReactNode {
+  return <RenderErrorScreen onGoHome={() => void retry()} />;
+}
+
+/** Catches errors in one screen, while the navigator stays mounted. */
 function ScreenErrorBoundary({ retry }: ErrorBoundaryProps): ReactNode {
   return (
     <RenderErrorScreen

@@ -9,7 +9,7 @@ const OUTPUT_DIRECTORY = path.join(__dirname, 'dist');
 
 /** Exports the dev entry as a minified web build, and serves it with the dev backend. */
 export async function startPreview(): Promise<LoopbackServer> {
-  await runExpo(['export', __dirname, '--platform', 'web', '--output-dir', OUTPUT_DIRECTORY]);
+  await runExpo(['export', '--platform', 'web', '--output-dir', OUTPUT_DIRECTORY, __dirname]);
   return listenOnLoopback(
     new Hono()
       .route('/', await createDevBackend({}))

@@ -123,6 +123,7 @@ export function getStepInstructions(step: DoseStep, plan: Plan): string[] {
       (basis.type === 'pool'
         ? 'Never take out more than this. A low water level can ruin a liner or let groundwater lift the shell.'
         : 'Switch the power off before you drain, and on again only when it is full.'),
+    isFullChange(step) && 'When this plan is done, log the refill on the Drain screen.',
     purpose === 'aerate' &&
       `Test with a strip as you ${describeAeration(basis)}. Stop when pH gets there.`,
     purpose !== 'aerate' &&

@@ -3,7 +3,7 @@ import { once } from 'node:events';
 import { mkdtempSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
-import { createTestSchema } from '../support/test-database';
+import { createTemporarySchema } from '../../dev/temporary-schema';
 import { createSigningChain, generateKeyPair } from './support/apple-chain';
 
 const NODE_ARGS = ['--import', 'tsx', 'server/main.ts'];
@@ -36,7 +36,7 @@ test('without settings the server exits and names each required one', () => {
 });
 
 test('with the required settings the server answers its health check', async () => {
-  const database = await createTestSchema();
+  const database = await createTemporarySchema();
   const { privateKey } = generateKeyPair();
   const server = spawn(process.execPath, NODE_ARGS, {
     stdio: ['ignore', 'pipe', 'inherit'],

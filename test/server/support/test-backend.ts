@@ -7,7 +7,7 @@ import { createGoogleVerifier } from '../../../server/entitlements/google';
 import { createEntitlementVerifier } from '../../../server/entitlements/verifier';
 import { createModel } from '../../../server/model';
 import { createPool, createPostgresQuotas } from '../../../server/quota';
-import { createTestSchema } from '../../support/test-database';
+import { createTemporarySchema } from '../../../dev/temporary-schema';
 import { generateKeyPair } from './apple-chain';
 import { ADVICE_REQUEST } from './requests';
 import { APPLE_CHAIN, startUpstreamMock } from './upstream-mock';
@@ -84,7 +84,7 @@ export function setUpBackend() {
   beforeEach(async () => {
     Object.assign(backend, {
       logLines: [],
-      database: await createTestSchema(),
+      database: await createTemporarySchema(),
       upstream: await startUpstreamMock(),
     });
     cleanups.push(backend.database.drop);

@@ -9,9 +9,17 @@ const LOCAL_URLS = [
   'postgres://postgres@127.0.0.1/postgres',
 ];
 
-async function connectToServer() {
+interface TemporarySchema {
+  client: Client;
+  schema: string;
+  /** A connection string whose search path is `schema`. */
+  url: string;
+  drop(): Promise<void>;
+}
+
+async function connectToServer(): Promise<{ client: Client; url: URL }> {
   const urls = process.env.TEST_DATABASE_URL ? [process.env.TEST_DATABASE_URL] : LOCAL_URLS;
-  const errors = [];
+  const errors: unknown[] = [];
   for (const url of urls) {
     const client = new Client(url);
     try {
@@ -27,8 +35,7 @@ async function connectToServer() {
   );
 }
 
-/** Creates a private schema. `url` selects it, and `drop` removes it. */
-export async function createTestSchema() {
+export async function createTemporarySchema(): Promise<TemporarySchema> {
   const { client, url } = await connectToServer();
   const schema = `evenwater_test_${randomUUID().replaceAll('-', '')}`;
   await client.query(`CREATE SCHEMA ${schema}; SET search_path = ${schema}`);
