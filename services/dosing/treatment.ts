@@ -2,7 +2,7 @@ import type { BodySpec } from '../../types/body';
 import type { DoseStep } from '../../types/dose-step';
 import type { Product } from '../../types/products';
 import type { RangedReading } from '../../types/readings';
-import { quantityOf } from './amounts/units';
+import { getQuantity } from './amounts/units';
 import { fillReadings, modelWater } from './model/baselines';
 import { add, aerate, mix, phOf, waterAt, type Water } from './model/water';
 import {
@@ -111,7 +111,7 @@ export function follow(body: BodySpec, before: Treatment, step: Addition): Treat
   for (let portion = 0; portion < step.times; portion++) {
     if (aerateToPh !== null) after = { ...after, water: aerate(after.water, aerateToPh) };
     if (chemical === 'air' || !amount || !unit || !working) continue;
-    const quantity = quantityOf({ amount, unit }, POWDER_DENSITY[chemical]).toNumber();
+    const quantity = getQuantity({ amount, unit }, POWDER_DENSITY[chemical]);
     const per1000Litres = (quantity * 1000) / body.volumeLitres;
     after = { ...after, ...pour(after, chemical, per1000Litres / working.factor) };
     if (chemical === 'mps' && body.sanitizer === 'bromine') {

@@ -9,7 +9,7 @@ import {
   type StrengthProduct,
 } from '../../types/products';
 import type { Locale } from '../../types/services';
-import { sizeOf } from '../dosing/amounts/units';
+import { getUnitSize } from '../dosing/amounts/units';
 import { POWDER_DENSITY, figureOf, hasStrength } from '../dosing/products';
 import { isWithin } from '../dosing/ranges';
 import type { FormResult } from './form-result';
@@ -72,8 +72,8 @@ function parseRate(product: RateProduct, form: ProductForm, locale: Locale): Res
     product === 'phosphateRemover' ? requirePositive('ppb', parseTypedNumber(form.ppb, locale)) : 1;
   if (Object.keys(errors).length > 0) return { errors };
 
-  const quantity = sizeOf(form.amountUnit, POWDER_DENSITY[product]).times(amount);
-  const figure = quantity.times(1000).dividedBy(litres).dividedBy(ppb).toNumber();
+  const quantity = getUnitSize(form.amountUnit, POWDER_DENSITY[product]) * amount;
+  const figure = (quantity * 1000) / litres / ppb;
   if (isWithin(figure, RATE_LIMITS[product])) return { value: { product, figure } };
   const size = figure > RATE_LIMITS[product].max ? 'more' : 'less';
   return {

@@ -1,6 +1,6 @@
-import { Decimal } from 'decimal.js';
+import type { Decimal } from 'decimal.js';
 import type { Measure, Unit, UnitSystem } from '../../../types/dose-step';
-import { quantityOf, sizeOf } from './units';
+import { getQuantity, getUnitSize } from './units';
 
 /** A unit serves amounts below `below`, in multiples of `step`. */
 type Scale = [unit: Unit, step: number, below: number];
@@ -38,36 +38,49 @@ const KITCHEN_LADDER: Ladder = [
   ['tbsp', 0.5, 16],
   ['cup', 0.25, Infinity],
 ];
-const MOST_CUPS = 16;
+const MAX_CUPS = 16;
 
-/** The nearest amount that can be measured out, then its neighbour on the other side. Never zero. */
-function neighboursOn(ladder: Ladder, quantity: Decimal, density: number | undefined): Measure[] {
+/**
+ * The nearest measurable amount, then the one on the other side of `quantity`. Never zero.
+ * A Decimal `quantity` rounds ties exactly. A number is faster, for amounts shown as "about".
+ */
+function roundOnLadder(
+  ladder: Ladder,
+  quantity: Decimal | number,
+  density: number | undefined,
+): Measure[] {
+  const floatQuantity = Number(quantity);
   for (const [unit, step, below] of ladder) {
-    const exact = quantity.dividedBy(sizeOf(unit, density));
-    const nearest = exact.toNearest(step);
-    if (nearest.gte(below)) continue;
-    return [nearest, nearest.plus(nearest.lt(exact) ? step : -step)]
-      .filter((amount) => amount.gt(0) && amount.lt(below))
-      .map((amount) => ({ amount: step === 0.1 ? amount.toFixed(1) : amount.toFixed(), unit }));
+    const unitSize = getUnitSize(unit, density);
+    if (floatQuantity >= below * unitSize) continue;
+    const stepSize = unitSize * step;
+    const exactCount =
+      typeof quantity === 'number' ? quantity / stepSize : quantity.dividedBy(stepSize).toNumber();
+    const nearestCount = Math.round(exactCount);
+    if (nearestCount * step >= below) continue;
+    return [nearestCount, nearestCount + (nearestCount < exactCount ? 1 : -1)]
+      .map((count) => count * step)
+      .filter((amount) => amount > 0 && amount < below)
+      .map((amount) => ({ amount: step === 0.1 ? amount.toFixed(1) : String(amount), unit }));
   }
   return [];
 }
 
-export const neighbours = (
-  quantity: Decimal,
+export const roundToMeasures = (
+  quantity: Decimal | number,
   density: number | undefined,
   units: UnitSystem,
-): Measure[] => neighboursOn(LADDERS[units][density ? 'powder' : 'liquid'], quantity, density);
+): Measure[] => roundOnLadder(LADDERS[units][density ? 'powder' : 'liquid'], quantity, density);
 
-/** Spoons or cups where they come within a tenth of the amount, and else the other unit system. */
-export function secondMeasure(first: Measure, density: number | undefined): Measure | null {
-  const quantity = quantityOf(first, density);
+/** `first` in spoons or cups if that is within 10% of it, and otherwise in the other unit system. */
+export function getSecondMeasure(first: Measure, density: number | undefined): Measure | null {
+  const quantity = getQuantity(first, density);
   const isMetric = ['g', 'kg', 'ml', 'l'].includes(first.unit);
-  const [kitchen] = first.unit === 'tsp' ? [] : neighboursOn(KITCHEN_LADDER, quantity, density);
-  const [converted] = neighbours(quantity, density, isMetric ? 'us' : 'metric');
+  const [kitchen] = first.unit === 'tsp' ? [] : roundOnLadder(KITCHEN_LADDER, quantity, density);
+  const [converted] = roundToMeasures(quantity, density, isMetric ? 'us' : 'metric');
   const isUsable = (measure: Measure | undefined): boolean =>
     measure !== undefined &&
-    !(measure.unit === 'cup' && Number(measure.amount) > MOST_CUPS) &&
-    quantityOf(measure, density).minus(quantity).abs().lte(quantity.times(0.1));
+    !(measure.unit === 'cup' && Number(measure.amount) > MAX_CUPS) &&
+    Math.abs(getQuantity(measure, density) - quantity) <= quantity * 0.1;
   return [kitchen, converted].find(isUsable) ?? null;
 }

@@ -4,8 +4,8 @@ import type { Product } from '../../../types/products';
 import type { RangedReading } from '../../../types/readings';
 import { POWDER_DENSITY, factorAt, figureOf, hasStrength, largestChange } from '../products';
 import { PLAIN_DOSE, type Dose } from '../treatment';
-import { neighbours, secondMeasure } from './rounding';
-import { quantityOf } from './units';
+import { roundToMeasures, getSecondMeasure } from './rounding';
+import { getQuantity } from './units';
 
 export const MOST_PORTIONS = 5;
 
@@ -47,15 +47,16 @@ export function sizeDose(
   const portion = perChange.times(change).dividedBy(times);
 
   const density = POWDER_DENSITY[product];
-  const measures = neighbours(portion, density, units);
+  const measures = roundToMeasures(portion, density, units);
   // A quarter teaspoon is coarse in small water, so grams or millilitres stand by.
-  if (measures[0]?.unit === 'tsp') measures.push(...neighbours(portion, density, 'metric'));
+  if (measures[0]?.unit === 'tsp') measures.push(...roundToMeasures(portion, density, 'metric'));
 
-  const changeBy = (measure: Measure): number =>
-    quantityOf(measure, density).times(times).dividedBy(perChange).toNumber();
+  const quantityPerChange = perChange.toNumber();
+  const getChange = (measure: Measure): number =>
+    (getQuantity(measure, density) * times) / quantityPerChange;
   const limit = Math.min(maxChange, portionLimit * times) + 1e-9;
   const allowed = measures
-    .map((measure) => ({ measure, made: changeBy(measure) }))
+    .map((measure) => ({ measure, made: getChange(measure) }))
     .filter(({ made }) => made <= limit);
   const isClose = (made: number): boolean => Math.abs(made - change) <= change * TOLERANCE;
 
@@ -70,7 +71,7 @@ export function sizeDose(
     chemical: product,
     purpose: need.purpose,
     treats: need.treats,
-    secondMeasure: secondMeasure(chosen.measure, density),
+    secondMeasure: getSecondMeasure(chosen.measure, density),
     times,
     working: { change: Number(change.toPrecision(4)), factor: Number(factor.toPrecision(4)) },
     strengthPercent: hasStrength(product) ? figure : null,

@@ -1,4 +1,3 @@
-import { Decimal } from 'decimal.js';
 import type { Measure, Unit } from '../../../types/dose-step';
 
 /** Each unit in grams (weights) or millilitres (volumes). */
@@ -18,9 +17,9 @@ export const UNIT_SIZE: Record<Unit, number> = {
 
 const WEIGHTS: Unit[] = ['g', 'kg', 'oz', 'lb'];
 
-/** One unit of a product: in grams for a powder, which has a density, and in mL for a liquid. */
-export const sizeOf = (unit: Unit, density: number | undefined): Decimal =>
-  Decimal.mul(UNIT_SIZE[unit], WEIGHTS.includes(unit) ? 1 : (density ?? 1));
+/** The size of `unit` in grams for a powder, which has a `density`, and in mL for a liquid. */
+export const getUnitSize = (unit: Unit, density: number | undefined): number =>
+  UNIT_SIZE[unit] * (WEIGHTS.includes(unit) ? 1 : (density ?? 1));
 
-export const quantityOf = ({ amount, unit }: Measure, density: number | undefined): Decimal =>
-  sizeOf(unit, density).times(amount);
+export const getQuantity = ({ amount, unit }: Measure, density: number | undefined): number =>
+  getUnitSize(unit, density) * Number(amount);
