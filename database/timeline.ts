@@ -3,6 +3,9 @@ import type { AtomicFiles } from './atomic-files';
 
 export const HISTORY_DIRECTORY = 'history';
 
+/** Files read concurrently. The newest is read alone, because launch usually needs no other. */
+const READ_AHEAD_COUNT = 6;
+
 interface Entry {
   id: string;
   bodyId: string;
@@ -41,12 +44,16 @@ export function createTimeline<T extends Entry>(
           .filter((name) => beforeId === undefined || name < beforeId)
           .sort()
           .reverse();
-      for (const year of selectNamesDescending(await files.list(getDirectory(bodyId)))) {
-        for (const id of selectNamesDescending(
-          getJsonBaseNames(await files.list(`${getDirectory(bodyId)}/${year}`)),
-        )) {
-          const entry = await records.read(getPath({ id, bodyId }));
-          if (entry) yield entry;
+      const directory = getDirectory(bodyId);
+      let batchSize = beforeId === undefined ? 1 : READ_AHEAD_COUNT;
+      for (const year of selectNamesDescending(await files.list(directory))) {
+        const ids = selectNamesDescending(
+          getJsonBaseNames(await files.list(`${directory}/${year}`)),
+        );
+        while (ids.length > 0) {
+          const paths = ids.splice(0, batchSize).map((id) => getPath({ id, bodyId }));
+          for (const entry of await Promise.all(paths.map(records.read))) if (entry) yield entry;
+          batchSize = READ_AHEAD_COUNT;
         }
       }
     },

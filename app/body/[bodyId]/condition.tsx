@@ -1,4 +1,4 @@
-import { useLocalSearchParams } from 'expo-router';
+import { useIsFocused, useLocalSearchParams } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { NotFoundScreen } from '../../../components/app/fallback-screens';
 import { ConditionScreen } from '../../../components/entry/condition-screen';
@@ -11,12 +11,14 @@ import { NORMAL_CONDITION } from '../../../types/condition';
 export default function ConditionRoute(): ReactNode {
   const { bodyId } = useLocalSearchParams<{ bodyId: string }>();
   const [body, log] = useBody(bodyId);
+  const isFocused = useIsFocused();
   const { editDraft, planDraft } = useActions();
   const [isRefused, setIsRefused] = useState(false);
 
   if (!body) return <NotFoundScreen subject="water body" onGoHome={goHome} />;
   const draft = findDraft(log);
-  if (draft && hasTicks(draft)) return <LockedDraftScreen onOpenResults={() => openTest(draft)} />;
+  if (isFocused && draft && hasTicks(draft))
+    return <LockedDraftScreen onOpenResults={() => openTest(draft)} />;
   return (
     <ConditionScreen
       body={body}

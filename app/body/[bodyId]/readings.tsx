@@ -1,4 +1,4 @@
-import { useLocalSearchParams } from 'expo-router';
+import { useIsFocused, useLocalSearchParams } from 'expo-router';
 import { useCallback, useEffect, type ReactNode } from 'react';
 import { NotFoundScreen } from '../../../components/app/fallback-screens';
 import { LockedDraftScreen } from '../../../components/entry/locked-draft-screen';
@@ -11,6 +11,7 @@ import { BLANK_READINGS, type Readings } from '../../../types/readings';
 export default function ReadingsRoute(): ReactNode {
   const { bodyId } = useLocalSearchParams<{ bodyId: string }>();
   const [body, log] = useBody(bodyId);
+  const isFocused = useIsFocused();
   const { editDraft, prepareDraft } = useActions();
   useEffect(() => void prepareDraft(bodyId), [bodyId, prepareDraft]);
   const handleChange = useCallback(
@@ -20,7 +21,8 @@ export default function ReadingsRoute(): ReactNode {
 
   if (!body) return <NotFoundScreen subject="water body" onGoHome={goHome} />;
   const draft = findDraft(log);
-  if (draft && hasTicks(draft)) return <LockedDraftScreen onOpenResults={() => openTest(draft)} />;
+  if (isFocused && draft && hasTicks(draft))
+    return <LockedDraftScreen onOpenResults={() => openTest(draft)} />;
   return (
     <ReadingsScreen
       body={body}
