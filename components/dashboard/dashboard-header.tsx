@@ -53,12 +53,13 @@ interface Props {
 
 export function DashboardHeader({ body, bodyList, onOpenSettings }: Props): ReactNode {
   const title = (
-    <Heading level={1} variant="display" numberOfLines={2} maxFontSizeMultiplier={1.5}>
+    <Heading level={1} variant="display">
       {body.name}
     </Heading>
   );
   return (
-    <Column>
+    <Column style={styles.header}>
+      {' '}
       <Row>
         <Column fill>
           {bodyList ? (
@@ -83,4 +84,7 @@ export function DashboardHeader({ body, bodyList, onOpenSettings }: Props): Reac
   );
 }
 
-const styles = StyleSheet.create({ settingsButton: { marginRight: -SPACING.sm } });
+const styles = StyleSheet.create({
+  header: { paddingTop: SPACING.sm },
+  settingsButton: { marginRight: -SPACING.sm },
+});

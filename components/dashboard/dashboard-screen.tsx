@@ -74,15 +74,13 @@ export function DashboardScreen(props: Props): ReactNode {
   return (
     <Screen
       sidebar={hasSidebar && <BodySidebar {...bodyList} />}
-      header={
-        <DashboardHeader
-          body={body}
-          bodyList={hasSidebar ? undefined : bodyList}
-          onOpenSettings={onOpenSettings}
-        />
-      }
       footer={<NewTestButton draft={draft} now={now} {...newTestActions} />}
     >
+      <DashboardHeader
+        body={body}
+        bodyList={hasSidebar ? undefined : bodyList}
+        onOpenSettings={onOpenSettings}
+      />
       {draft && (
         <ListCard>
           <ListRow

@@ -1,10 +1,13 @@
 import type { PropsWithChildren, ReactNode } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { IconButton } from './button';
 import { Column, Row } from './layout';
 import { Heading, Text } from './text';
 import { MAX_CONTENT_WIDTH, SPACING, useColors } from './theme';
+
+/** In a shorter window, or with large text, the header scrolls away with the content. */
+const MIN_HEIGHT_FOR_PINNED_HEADER = 500;
 
 interface HeaderProps {
   title: string;
@@ -21,7 +24,7 @@ export function ScreenHeader({ title, subtitle, onBack }: HeaderProps): ReactNod
           {title}
         </Heading>
         {subtitle && (
-          <Text variant="caption" color="muted" numberOfLines={2}>
+          <Text variant="caption" color="muted">
             {subtitle}
           </Text>
         )}
@@ -56,15 +59,18 @@ export function ScreenFrame({ header, footer, sidebar, children }: FrameProps): 
   );
 }
 
-export function Screen({ children, ...frameProps }: FrameProps): ReactNode {
+export function Screen({ header, children, ...frameProps }: FrameProps): ReactNode {
+  const { height, fontScale } = useWindowDimensions();
+  const isHeaderPinned = height / fontScale >= MIN_HEIGHT_FOR_PINNED_HEADER;
   return (
-    <ScreenFrame {...frameProps}>
+    <ScreenFrame header={isHeaderPinned && header} {...frameProps}>
       <ScrollView
         tabIndex={0}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="interactive"
         contentContainerStyle={SCROLL_CONTENT_STYLE}
       >
+        {!isHeaderPinned && header}
         {children}
       </ScrollView>
     </ScreenFrame>
