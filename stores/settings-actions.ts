@@ -42,7 +42,11 @@ export function createSettingsActions(core: Core): SettingsActions {
 
     deleteAllData: () =>
       core.runMutation(async () => {
-        await core.database.eraseAll();
+        await core.database.eraseAll().catch((error: unknown) => {
+          // The next launch completes the erase, so new records must not be accepted before it.
+          store.setState({ phase: 'failed' });
+          throw error;
+        });
         const fresh = createInitialState(services.locale.units);
         // The purchase belongs to the store account, not to the data.
         store.setState(({ settings: { proOwned }, remindersAllowed }) => ({

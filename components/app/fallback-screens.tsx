@@ -40,7 +40,7 @@ export function LaunchErrorScreen({ onRetry }: { onRetry(): void }): ReactNode {
     <MessageScreen
       icon="triangleAlert"
       title="Your data could not be opened"
-      text="Nothing was deleted. Check that your storage is not full, then try again."
+      text="Check that your storage is not full, then try again."
       actionLabel="Try again"
       onAction={onRetry}
     />

@@ -13,6 +13,7 @@ import { ChoiceField, TextField, createResolver } from '../ui/form';
 import { Card } from '../ui/layout';
 import { IconText } from '../ui/notice';
 import { Screen, ScreenHeader } from '../ui/screen';
+import { useDialog } from '../ui/use-dialog';
 import { RangeFields } from './range-fields';
 import { SanitizerFields } from './sanitizer-fields';
 import { UsageFields } from './usage-fields';
@@ -43,7 +44,7 @@ export function BodyEditor(props: Props): ReactNode {
   });
   const { isDirty, isSubmitted, isValid } = formState;
   const [unconfirmed, setUnconfirmed] = useState<BodyDetails | null>(null);
-  const [isDeleting, setIsDeleting] = useState(false);
+  const deleteDialog = useDialog();
   useEffect(() => onDirtyChange(isDirty), [isDirty, onDirtyChange]);
 
   const submitForm = handleSubmit((details) =>
@@ -86,7 +87,7 @@ export function BodyEditor(props: Props): ReactNode {
           variant="destructive"
           icon="trash"
           label="Delete water body"
-          onPress={() => setIsDeleting(true)}
+          onPress={deleteDialog.open}
         />
       )}
 
@@ -108,14 +109,14 @@ export function BodyEditor(props: Props): ReactNode {
           onClose={() => setUnconfirmed(null)}
         />
       )}
-      {body && isDeleting && (
+      {body && deleteDialog.isOpen && (
         <ConfirmDialog
           title={`Delete ${body.name}?`}
           message="Its tests, drains and reminder go with it. This can’t be undone."
           confirmLabel="Delete"
           isDestructive
           onConfirm={onDelete}
-          onClose={() => setIsDeleting(false)}
+          onClose={deleteDialog.close}
         />
       )}
     </Screen>

@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { summarizeBody } from '../../services/wording/body';
 import type { WaterBody } from '../../types/body';
@@ -10,33 +10,28 @@ import { Column, Row } from '../ui/layout';
 import { Heading, Text } from '../ui/text';
 import { SPACING } from '../ui/theme';
 import { Touchable } from '../ui/touchable';
+import { useDialog } from '../ui/use-dialog';
 
 function BodySwitcher({
   children,
   ...listProps
 }: BodyListProps & { name: string; children: ReactNode }): ReactNode {
-  const [isOpen, setIsOpen] = useState(false);
-  const closeBefore =
-    <Args extends unknown[]>(callback: (...args: Args) => void) =>
-    (...args: Args): void => {
-      setIsOpen(false);
-      callback(...args);
-    };
+  const dialog = useDialog();
   return (
     <>
-      <Touchable label={`${listProps.name}. Switch water body`} onPress={() => setIsOpen(true)}>
+      <Touchable label={`${listProps.name}. Switch water body`} onPress={dialog.open}>
         <Row>
           {children}
           <Icon name="chevronDown" />
         </Row>
       </Touchable>
-      {isOpen && (
-        <Dialog title="Water bodies" onClose={() => setIsOpen(false)}>
+      {dialog.isOpen && (
+        <Dialog title="Water bodies" onClose={dialog.close}>
           <BodyList
             {...listProps}
-            onSelectBody={closeBefore(listProps.onSelectBody)}
-            onOpenHistory={closeBefore(listProps.onOpenHistory)}
-            onAddBody={closeBefore(listProps.onAddBody)}
+            onSelectBody={dialog.closeBefore(listProps.onSelectBody)}
+            onOpenHistory={dialog.closeBefore(listProps.onOpenHistory)}
+            onAddBody={dialog.closeBefore(listProps.onAddBody)}
           />
         </Dialog>
       )}

@@ -1,9 +1,10 @@
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { formatAge } from '../../services/wording/time';
 import type { WaterTest } from '../../types/records';
 import { Button } from '../ui/button';
 import { Dialog } from '../ui/dialog';
 import { Text } from '../ui/text';
+import { useDialog } from '../ui/use-dialog';
 
 export interface NewTestActions {
   onStartTest(): void;
@@ -24,29 +25,28 @@ export function NewTestButton({
   onResumeDraft,
   onReplaceDraft,
 }: Props): ReactNode {
-  const [isAsking, setIsAsking] = useState(false);
-  const closeBefore = (callback: () => void) => (): void => {
-    setIsAsking(false);
-    callback();
-  };
+  const dialog = useDialog();
   return (
     <>
-      <Button label="New test" onPress={draft ? () => setIsAsking(true) : onStartTest} />
-      {draft && isAsking && (
-        <Dialog title="You have an unsaved test" onClose={() => setIsAsking(false)}>
+      <Button label="New test" onPress={draft ? dialog.open : onStartTest} />
+      {draft && dialog.isOpen && (
+        <Dialog title="You have an unsaved test" onClose={dialog.close}>
           <Text>You started it {formatAge(draft.takenAt, now)}.</Text>
-          <Button label="Continue that test" onPress={closeBefore(() => onResumeDraft(draft))} />
+          <Button
+            label="Continue that test"
+            onPress={dialog.closeBefore(() => onResumeDraft(draft))}
+          />
           {draft.plan && (
             <Button
               variant="secondary"
               label="Save it and start a new one"
-              onPress={closeBefore(() => onReplaceDraft(draft, 'saved'))}
+              onPress={dialog.closeBefore(() => onReplaceDraft(draft, 'saved'))}
             />
           )}
           <Button
             variant="destructive"
             label="Discard it and start over"
-            onPress={closeBefore(() => onReplaceDraft(draft, 'discarded'))}
+            onPress={dialog.closeBefore(() => onReplaceDraft(draft, 'discarded'))}
           />
         </Dialog>
       )}

@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { hasTicks } from '../../services/body-log';
 import { isActionable, isOpen, type Validity } from '../../services/test-validity';
@@ -18,6 +18,7 @@ import { IconText, Notice } from '../ui/notice';
 import { Screen, ScreenHeader } from '../ui/screen';
 import { Text } from '../ui/text';
 import { useAnnouncement } from '../ui/use-announcement';
+import { useDialog } from '../ui/use-dialog';
 import { FindingsCard } from './findings-card';
 import { GuidanceCard } from './guidance-card';
 import { StatusCard } from './status-card';
@@ -29,24 +30,24 @@ interface DraftActionsProps {
 }
 
 function DraftActions({ test, onFinish }: DraftActionsProps): ReactNode {
-  const [isConfirming, setIsConfirming] = useState(false);
+  const discardDialog = useDialog();
   return (
     <Row wrap>
       <Button
         variant="secondary"
         label="Discard"
         style={styles.discardButton}
-        onPress={() => (hasTicks(test) ? setIsConfirming(true) : onFinish('discarded'))}
+        onPress={() => (hasTicks(test) ? discardDialog.open() : onFinish('discarded'))}
       />
       <Button label="Save" style={styles.saveButton} onPress={() => onFinish('saved')} />
-      {isConfirming && (
+      {discardDialog.isOpen && (
         <ConfirmDialog
           title="Discard this test?"
           message="You will lose its remaining steps. What you have already added stays in the water, and your next plan allows for it."
           confirmLabel="Discard test"
           isDestructive
           onConfirm={() => onFinish('discarded')}
-          onClose={() => setIsConfirming(false)}
+          onClose={discardDialog.close}
         />
       )}
     </Row>

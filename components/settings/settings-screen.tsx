@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { UNIT_SYSTEMS, type UnitSystem } from '../../types/dose-step';
 import type { Preferences, Settings } from '../../types/records';
@@ -11,6 +11,7 @@ import { IconText } from '../ui/notice';
 import { Screen, ScreenHeader } from '../ui/screen';
 import { SwitchRow } from '../ui/switch-row';
 import { Text } from '../ui/text';
+import { useDialog } from '../ui/use-dialog';
 import { ProCard, type ProCardProps } from './pro-card';
 
 const UNIT_SYSTEM_NAMES: Record<UnitSystem, string> = {
@@ -42,7 +43,7 @@ export function SettingsScreen(props: Props): ReactNode {
     onDeleteAll,
     onBack,
   } = props;
-  const [isDeleting, setIsDeleting] = useState(false);
+  const deleteDialog = useDialog();
   return (
     <Screen header={<ScreenHeader title="Settings" onBack={onBack} />}>
       <ProCard {...pro} />
@@ -88,19 +89,19 @@ export function SettingsScreen(props: Props): ReactNode {
         variant="destructive"
         icon="trash"
         label="Delete all data"
-        onPress={() => setIsDeleting(true)}
+        onPress={deleteDialog.open}
       />
       <Text variant="caption" color="muted" style={styles.version}>
         Evenwater {appVersion}
       </Text>
-      {isDeleting && (
+      {deleteDialog.isOpen && (
         <ConfirmDialog
           title="Delete all data?"
           message="Every water body, test, drain, reminder and setting on this device will be gone for good. A Pro purchase stays with your store account."
           confirmLabel="Delete everything"
           isDestructive
           onConfirm={onDeleteAll}
-          onClose={() => setIsDeleting(false)}
+          onClose={deleteDialog.close}
         />
       )}
     </Screen>

@@ -3,7 +3,7 @@ import type { AdviceFailure, PurchaseResult, RestoreResult } from '../../types/s
 export const ADVICE_FAILURE_TEXTS: Record<AdviceFailure, string> = {
   offline: 'AI advice unavailable offline',
   refused: 'Your Pro purchase could not be confirmed. Try again, or restore it in Settings.',
-  quota: 'You have used today’s AI advice. Try again tomorrow.',
+  quota: 'You have reached the limit for AI advice. It resets within a day.',
   unavailable: 'AI advice is not answering right now. Try again in a moment.',
 };
 

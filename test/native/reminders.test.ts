@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
-import { Linking } from 'react-native';
-import { notifications } from './support/device';
+import { Linking, Platform } from 'react-native';
+import { notifications, notificationsModule } from './support/device';
 import {
   dataDirectory,
   launchWithTub,
@@ -34,6 +34,13 @@ test('Settings opens the system settings when the prompt is blocked', async () =
   await tapButton('Settings');
   await tapButton('Allow notifications');
   expect(Linking.openSettings).toHaveBeenCalledTimes(1);
+});
+
+test('a disabled channel blocks reminders only on Android', async () => {
+  notifications.channel = { importance: notificationsModule.AndroidImportance.NONE };
+  await launchWithTub();
+  await logDrain();
+  expect(notifications.scheduled.size).toBe(Platform.select({ ios: 1, android: 0 }));
 });
 
 test('launching from a notification opens the Drain screen', async () => {

@@ -67,13 +67,13 @@ test.each([
     (upstream) => upstream.buyFromGoogle({ productId: 'other' }),
   ],
 ])('%s gets %d', async (_name, expectedStatus, createEntitlement) => {
-  const { post } = await backend.startInstance();
-  expect((await post(createEntitlement(backend.upstream))).status).toBe(expectedStatus);
+  const { sendRequest } = await backend.startInstance();
+  expect((await sendRequest(createEntitlement(backend.upstream))).status).toBe(expectedStatus);
 });
 
 test('/trends also requires a token', async () => {
-  const { post } = await backend.startInstance();
-  expect((await post({}, { path: '/trends' })).status).toBe(403);
+  const { sendRequest } = await backend.startInstance();
+  expect((await sendRequest({}, { path: '/trends' })).status).toBe(403);
 });
 
 test.each([
@@ -82,9 +82,9 @@ test.each([
   [401, 503],
   [403, 503],
 ])('Google status %d gives %d', async (googleStatus, expectedStatus) => {
-  const { post } = await backend.startInstance();
+  const { sendRequest } = await backend.startInstance();
   backend.upstream.faults.google = googleStatus;
-  expect((await post(backend.upstream.buyFromGoogle())).status).toBe(expectedStatus);
+  expect((await sendRequest(backend.upstream.buyFromGoogle())).status).toBe(expectedStatus);
 });
 
 test('a verified token is cached', async () => {

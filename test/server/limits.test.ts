@@ -27,18 +27,26 @@ describe('daily quota', () => {
     ).toEqual([200, 429]);
   });
 
+  test('an exhausted quota gives the time until it resets', async () => {
+    const { sendRequest, collectStatuses } = await backend.startInstance();
+    const entitlement = backend.upstream.buyFromApple();
+    await collectStatuses(3, entitlement);
+    const { headers } = await sendRequest(entitlement);
+    expect(Math.round(headers.get('Retry-After') / 3600)).toBe(24);
+  });
+
   test('two tokens of one purchase share a quota', async () => {
-    const { post, collectStatuses } = await backend.startInstance();
+    const { sendRequest, collectStatuses } = await backend.startInstance();
     await collectStatuses(3, backend.upstream.buyFromApple({ originalTransactionId: '7' }));
-    expect((await post(backend.upstream.buyFromApple({ originalTransactionId: '7' }))).status).toBe(
-      429,
-    );
+    expect(
+      (await sendRequest(backend.upstream.buyFromApple({ originalTransactionId: '7' }))).status,
+    ).toBe(429);
   });
 
   test('each purchase has its own quota', async () => {
-    const { post, collectStatuses } = await backend.startInstance();
+    const { sendRequest, collectStatuses } = await backend.startInstance();
     await collectStatuses(3, backend.upstream.buyFromGoogle());
-    expect((await post(backend.upstream.buyFromGoogle())).status).toBe(200);
+    expect((await sendRequest(backend.upstream.buyFromGoogle())).status).toBe(200);
   });
 
   test('failed calls cost no quota', async () => {
@@ -72,12 +80,12 @@ describe('address limit', () => {
     ],
     ['groups an IPv6 /64', 1, ['2001:db8::1', '2001:db8::2'], 429],
   ])('%s', async (_name, trustedProxyCount, [first, second], expectedStatus) => {
-    const { post } = await backend.startInstance({
+    const { sendRequest } = await backend.startInstance({
       addressRequestsPerMinute: 1,
       trustedProxyCount,
     });
-    await post({}, { headers: { 'X-Forwarded-For': first } });
-    expect((await post({}, { headers: { 'X-Forwarded-For': second } })).status).toBe(
+    await sendRequest({}, { headers: { 'X-Forwarded-For': first } });
+    expect((await sendRequest({}, { headers: { 'X-Forwarded-For': second } })).status).toBe(
       expectedStatus,
     );
   });

@@ -9,9 +9,9 @@ const buyFor = (service) =>
 
 describe.each(['apple', 'google', 'model'])('upstream %s', (service) => {
   test('an error gives 503', async () => {
-    const { post } = await backend.startInstance();
+    const { sendRequest } = await backend.startInstance();
     backend.upstream.faults[service] = 500;
-    expect((await post(buyFor(service))).status).toBe(503);
+    expect((await sendRequest(buyFor(service))).status).toBe(503);
   });
 
   // The app's client reports its own 15 s timeout as 'offline', and a 503 as 'unavailable'.
@@ -24,10 +24,10 @@ describe.each(['apple', 'google', 'model'])('upstream %s', (service) => {
   });
 
   test('an error logs no token and no reading', async () => {
-    const { post } = await backend.startInstance();
+    const { sendRequest } = await backend.startInstance();
     const entitlement = buyFor(service);
     backend.upstream.faults[service] = 401;
-    await post(entitlement);
+    await sendRequest(entitlement);
     const log = backend.logLines.join('');
     expect(log).toContain('401');
     expect(log).not.toContain(entitlement.token.slice(-20));
@@ -37,23 +37,23 @@ describe.each(['apple', 'google', 'model'])('upstream %s', (service) => {
 
 describe('database', () => {
   test('an unavailable database gives 503 and no model call', async () => {
-    const { post, pool } = await backend.startInstance();
+    const { sendRequest, pool } = await backend.startInstance();
     await pool.end();
-    expect((await post(buyFor('apple'))).status).toBe(503);
+    expect((await sendRequest(buyFor('apple'))).status).toBe(503);
     expect(backend.upstream.requestCounts.model).toBe(0);
   });
 
   test('a blocked statement gives 503 and costs no quota', async () => {
-    const { post, collectStatuses } = await backend.startInstance();
+    const { sendRequest, collectStatuses } = await backend.startInstance();
     const entitlement = buyFor('apple');
     await backend.database.client.query('BEGIN; LOCK TABLE advice_quota');
-    const { status } = await post(entitlement);
+    const { status } = await sendRequest(entitlement);
     await backend.database.client.query('COMMIT');
     expect([status, ...(await collectStatuses(3, entitlement))]).toEqual([503, 200, 200, 200]);
   });
 
   test('the server reconnects after its connections are dropped', async () => {
-    const { post, pool } = await backend.startInstance();
+    const { sendRequest, pool } = await backend.startInstance();
     const { client, schema } = backend.database;
     const dropped = new Promise((resolve) => pool.once('remove', resolve));
     await client.query(
@@ -61,7 +61,7 @@ describe('database', () => {
       [schema],
     );
     await dropped;
-    expect((await post(buyFor('apple'))).status).toBe(200);
+    expect((await sendRequest(buyFor('apple'))).status).toBe(200);
   });
 
   test('/health follows the database', async () => {

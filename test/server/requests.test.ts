@@ -5,8 +5,8 @@ import { setUpBackend } from './support/test-backend';
 const backend = setUpBackend();
 
 async function postAsOwner(options) {
-  const { post } = await backend.startInstance();
-  return post(backend.upstream.buyFromApple(), options);
+  const { sendRequest } = await backend.startInstance();
+  return sendRequest(backend.upstream.buyFromApple(), options);
 }
 
 test('/advice returns the text of the model', async () => {

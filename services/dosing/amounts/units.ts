@@ -1,7 +1,7 @@
 import type { Measure, Unit } from '../../../types/dose-step';
 
 /** Each unit in grams (weights) or millilitres (volumes). */
-export const UNIT_SIZE: Record<Unit, number> = {
+const UNIT_SIZE: Record<Unit, number> = {
   g: 1,
   kg: 1000,
   oz: 28.349523125,

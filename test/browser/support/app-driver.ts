@@ -1,6 +1,6 @@
 import { expect } from '@playwright/test';
 
-export const READING_LABELS = {
+const READING_LABELS = {
   freeCl: 'Free chlorine',
   totalCl: 'Total chlorine',
   bromine: 'Bromine',

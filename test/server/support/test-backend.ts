@@ -60,7 +60,10 @@ export function setUpBackend() {
       );
       closeAfterTest(server);
 
-      const post = ({ store, token }, { path = '/advice', body = ADVICE_REQUEST, headers } = {}) =>
+      const sendRequest = (
+        { store, token },
+        { path = '/advice', body = ADVICE_REQUEST, headers } = {},
+      ) =>
         fetch(url + path, {
           method: 'POST',
           headers: {
@@ -74,10 +77,10 @@ export function setUpBackend() {
       /** Sends `count` requests in sequence and returns their statuses. */
       async function collectStatuses(count, ...args) {
         const statuses = [];
-        while (statuses.length < count) statuses.push((await post(...args)).status);
+        while (statuses.length < count) statuses.push((await sendRequest(...args)).status);
         return statuses;
       }
-      return { url, pool, post, collectStatuses };
+      return { url, pool, sendRequest, collectStatuses };
     },
   };
 

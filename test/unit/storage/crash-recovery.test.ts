@@ -145,3 +145,12 @@ test('a leftover temp file does not restore a deleted test', async () => {
   await app.actions.deleteTest(test);
   expect((await app.restart()).getLog().tests).toEqual([]);
 });
+
+test('an erase that fails blocks the app until a launch completes it', async () => {
+  const app = await launchWithTub();
+  jest.spyOn(app.files, 'remove').mockRejectedValueOnce(new Error('EIO'));
+  await app.actions.deleteAllData();
+  expect(app.getState().phase).toBe('failed');
+  await app.actions.launch();
+  expect(app.getState()).toMatchObject({ phase: 'ready', bodies: [] });
+});
