@@ -2,6 +2,7 @@ import type { DoseStep } from '../types/dose-step';
 import type { RecentDose } from '../types/plan';
 import type { BodyLog, PlannedTest, WaterTest } from '../types/records';
 import { LINGERS_HOURS } from './dosing/assess/assessment';
+import { MIXING_MIN } from './dosing/schedule';
 
 export const MINUTE_MS = 60_000;
 export const HOUR_MS = 60 * MINUTE_MS;
@@ -29,6 +30,7 @@ export interface DoseEvent {
   /** The test or drain whose plan holds the step. */
   recordId: string;
   step: DoseStep;
+  forAlgae: boolean;
   atMs: number;
 }
 
@@ -39,7 +41,12 @@ export function listDoseEvents({ tests, lastDrain }: BodyLog): DoseEvent[] {
   return records
     .flatMap(({ id, plan }) =>
       (plan?.steps ?? []).flatMap((step) =>
-        step.doneAt.map((at) => ({ recordId: id, step, atMs: Date.parse(at) })),
+        step.doneAt.map((at) => ({
+          recordId: id,
+          step,
+          forAlgae: step.purpose === 'shock' && Boolean(plan?.flags.includes('algae')),
+          atMs: Date.parse(at),
+        })),
       ),
     )
     .filter(({ atMs }) => atMs >= drainedMs);
@@ -48,8 +55,10 @@ export function listDoseEvents({ tests, lastDrain }: BodyLog): DoseEvent[] {
 export const getRecentDoses = (log: BodyLog, testedMs: number): RecentDose[] =>
   listDoseEvents(log)
     .filter(({ atMs }) => testedMs - atMs <= DOSE_LOOKBACK_MS)
-    .map(({ step, atMs }) => ({
+    .map(({ step, forAlgae, atMs }) => ({
       chemical: step.chemical,
       hoursAgo: Math.max(0, testedMs - atMs) / HOUR_MS,
       shock: step.purpose === 'shock',
+      forAlgae,
+      mixingMin: step.chemical === 'air' ? 0 : Math.min(step.waitMin, MIXING_MIN),
     }));

@@ -1,6 +1,8 @@
 import type { DoseStep } from '../types/dose-step';
 import type { Plan } from '../types/plan';
+import type { PlannedTest } from '../types/records';
 import { MINUTE_MS } from './body-log';
+import { getRemainingMixingMin } from './dosing/assess/assessment';
 import { DAY_MIN, MIXING_MIN, isSlow, needsDayAfter, neverWaits } from './dosing/schedule';
 
 export const isDone = (step: DoseStep): boolean => step.doneAt.length >= step.times;
@@ -27,12 +29,23 @@ function getRequiredGapMin(plan: Plan, previous: DoseStep, step: DoseStep): numb
   return neverWaits(step) ? Math.min(previous.waitMin, MIXING_MIN) : previous.waitMin;
 }
 
-const getMinutesUntilDue = (plan: Plan, step: DoseStep, now: Date): number =>
-  Math.max(
-    ...plan.steps.map((previous) =>
-      getRemainingWaitMin(previous, now, getRequiredGapMin(plan, previous, step)),
-    ),
+/** A plan, with the test that it belongs to. A first-fill plan has no test. */
+export type PlanSource = PlannedTest | { plan: Plan };
+
+/** The minutes until the doses that preceded the test have mixed. */
+function getInheritedWaitMin(source: PlanSource, now: Date): number {
+  if (!('takenAt' in source)) return 0;
+  const elapsedMin = Math.max(0, now.getTime() - Date.parse(source.takenAt)) / MINUTE_MS;
+  return Math.ceil(getRemainingMixingMin(source.recentDoses) - elapsedMin);
+}
+
+function getMinutesUntilDue(source: PlanSource, step: DoseStep, now: Date): number {
+  const { plan } = source;
+  const waitsMin = plan.steps.map((previous) =>
+    getRemainingWaitMin(previous, now, getRequiredGapMin(plan, previous, step)),
   );
+  return Math.max(getInheritedWaitMin(source, now), ...waitsMin);
+}
 
 /** The earlier slow step that `step` does not wait for, if any. */
 export const findBypassedStep = (plan: Plan, step: DoseStep): DoseStep | undefined =>
@@ -53,10 +66,10 @@ export interface NextStep {
 }
 
 /** The next step according to the ticks. Sanitizer takes priority while a slow step is running. */
-export function getNextStep(plan: Plan, now: Date): NextStep | null {
-  const remaining = getRemainingSteps(plan).map((step) => ({
+export function getNextStep(source: PlanSource, now: Date): NextStep | null {
+  const remaining = getRemainingSteps(source.plan).map((step) => ({
     step,
-    inMin: getMinutesUntilDue(plan, step, now),
+    inMin: getMinutesUntilDue(source, step, now),
   }));
   const [first] = remaining;
   if (!first) return null;
@@ -77,3 +90,19 @@ export const setPortionsDone = (plan: Plan, order: number, count: number, now: D
     };
   }),
 });
+
+export type TickConcern = { kind: 'early'; remainingMin: number } | { kind: 'lateUntick' };
+
+/** Why setting `step` to `portionsDone` needs confirmation, or null if it needs none. */
+export function getTickConcern(
+  source: PlanSource,
+  step: DoseStep,
+  portionsDone: number,
+  now: Date,
+): TickConcern | null {
+  const removedTick = step.doneAt[portionsDone];
+  if (removedTick)
+    return now.getTime() - Date.parse(removedTick) > MINUTE_MS ? { kind: 'lateUntick' } : null;
+  const remainingMin = step.chemical === 'air' ? 0 : getMinutesUntilDue(source, step, now);
+  return remainingMin > 0 ? { kind: 'early', remainingMin } : null;
+}

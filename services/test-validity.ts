@@ -3,6 +3,7 @@ import { RANGED_READINGS } from '../types/readings';
 import type { BodyLog, PlannedTest } from '../types/records';
 import { DAY_MS, HOUR_MS, findLatestSaved, hasTicks, listDoseEvents } from './body-log';
 import { basisOf } from './dosing/plan-treatment';
+import { isDone } from './plan-progress';
 
 /** Whether a test still describes the water, and if not, the cause. */
 export type Validity =
@@ -33,3 +34,17 @@ export const isOpen = (validity: Validity): boolean =>
 /** An aged plan should be finished if it was started, and replaced by a new test if not. */
 export const isActionable = (test: PlannedTest, validity: Validity): boolean =>
   validity === 'current' || (validity === 'aged' && hasTicks(test));
+
+/** A plan with no tick for this long counts as abandoned. */
+const RUNNING_PLAN_TIMEOUT_MS = 2 * DAY_MS;
+
+/** The latest saved test, if its plan was recently ticked and has steps left. */
+export function findRunningTest(body: Basis, log: BodyLog, now: Date): PlannedTest | undefined {
+  const test = findLatestSaved(log);
+  if (!test || !isOpen(getValidity(test, body, log, now)) || test.plan.steps.every(isDone))
+    return undefined;
+  const ticks = test.plan.steps.flatMap(({ doneAt }) => doneAt);
+  return ticks.some((at) => now.getTime() - Date.parse(at) < RUNNING_PLAN_TIMEOUT_MS)
+    ? test
+    : undefined;
+}

@@ -18,6 +18,10 @@ const recentDoseSchema = z.object({
   chemical: z.enum(CHEMICALS),
   hoursAgo: z.number().min(0),
   shock: z.boolean().default(false),
+  /** The dose was a shock in a plan that diagnosed algae. */
+  forAlgae: z.boolean().default(false),
+  /** The time that the dose needs to spread through the water. */
+  mixingMin: z.number().min(0).max(60).default(30),
 });
 export type RecentDose = z.infer<typeof recentDoseSchema>;
 

@@ -79,7 +79,7 @@ export function BodyEditor(props: Props): ReactNode {
         />
       </Card>
       <VolumeFields control={control} locale={locale} />
-      <SanitizerFields control={control} />
+      <SanitizerFields control={control} savedSanitizer={body?.sanitizer} />
       <RangeFields control={control} />
       <UsageFields control={control} />
       {body && (

@@ -9,9 +9,10 @@ import {
 import { compactTexts } from '../../services/wording/grammar';
 import { SANITIZER_NAMES } from '../../services/wording/names';
 import { formatRange } from '../../services/wording/numbers';
-import { SANITIZERS } from '../../types/body';
+import { SANITIZERS, type Sanitizer } from '../../types/body';
 import { ChoiceField } from '../ui/form';
 import { Card } from '../ui/layout';
+import { AlertText } from '../ui/notice';
 import { SwitchRow } from '../ui/switch-row';
 import type { BodyFormControl } from './body-form-control';
 
@@ -24,8 +25,16 @@ function getSaltSystemName(system: SaltSystem): string {
   ).join(', ');
 }
 
-export function SanitizerFields({ control }: { control: BodyFormControl }): ReactNode {
+interface Props {
+  control: BodyFormControl;
+  /** Undefined for a new body. */
+  savedSanitizer?: Sanitizer;
+}
+
+export function SanitizerFields({ control, savedSanitizer }: Props): ReactNode {
   const [type, sanitizer] = useWatch({ control, name: ['type', 'sanitizer'] });
+  const changesBromine =
+    savedSanitizer !== undefined && (savedSanitizer === 'bromine') !== (sanitizer === 'bromine');
   return (
     <Card gap="lg">
       <ChoiceField
@@ -35,6 +44,12 @@ export function SanitizerFields({ control }: { control: BodyFormControl }): Reac
         options={SANITIZERS}
         getOptionName={(option) => SANITIZER_NAMES[option]}
       />
+      {changesBromine && (
+        <AlertText
+          color="adjust"
+          text="If you are switching between bromine and chlorine, start with fresh water and a new floater or feeder. The two can catch fire if they touch."
+        />
+      )}
       {needsSaltSystem({ type, sanitizer }) && (
         <ChoiceField
           control={control}

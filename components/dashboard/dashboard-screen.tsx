@@ -3,7 +3,7 @@ import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 import { findDraft, findLatestSaved } from '../../services/body-log';
 import { isDrainDue, type DrainSchedule } from '../../services/drain-schedule';
 import { getNextStep } from '../../services/plan-progress';
-import { getValidity } from '../../services/test-validity';
+import { findRunningTest, getValidity } from '../../services/test-validity';
 import { describeDrainSchedule } from '../../services/wording/drain';
 import { describeNextStep } from '../../services/wording/plan-summary';
 import { formatAge } from '../../services/wording/time';
@@ -69,12 +69,20 @@ export function DashboardScreen(props: Props): ReactNode {
   const latestTest = findLatestSaved(log);
   const validity = latestTest && getValidity(latestTest, body, log, now);
   const draft = findDraft(log);
-  const firstFillStep = firstFill && getNextStep(firstFill, now);
+  const firstFillStep = firstFill && getNextStep({ plan: firstFill }, now);
 
   return (
     <Screen
       sidebar={hasSidebar && <BodySidebar {...bodyList} />}
-      footer={<NewTestButton draft={draft} now={now} {...newTestActions} />}
+      footer={
+        <NewTestButton
+          draft={draft}
+          runningTest={findRunningTest(body, log, now)}
+          onOpenTest={onOpenTest}
+          now={now}
+          {...newTestActions}
+        />
+      }
     >
       <DashboardHeader
         body={body}

@@ -15,12 +15,16 @@ export interface NewTestActions {
 
 interface Props extends NewTestActions {
   draft?: WaterTest;
+  runningTest?: WaterTest;
   now: Date;
+  onOpenTest(test: WaterTest): void;
 }
 
 export function NewTestButton({
   draft,
+  runningTest,
   now,
+  onOpenTest,
   onStartTest,
   onResumeDraft,
   onReplaceDraft,
@@ -28,7 +32,24 @@ export function NewTestButton({
   const dialog = useDialog();
   return (
     <>
-      <Button label="New test" onPress={draft ? dialog.open : onStartTest} />
+      <Button label="New test" onPress={draft || runningTest ? dialog.open : onStartTest} />
+      {!draft && runningTest && dialog.isOpen && (
+        <Dialog title="You are partway through a plan" onClose={dialog.close}>
+          <Text>
+            Saving a new test replaces its remaining steps, so enter every reading again. A pH check
+            between portions needs no new test.
+          </Text>
+          <Button
+            label="Continue the plan"
+            onPress={dialog.closeBefore(() => onOpenTest(runningTest))}
+          />
+          <Button
+            variant="secondary"
+            label="Start a new test"
+            onPress={dialog.closeBefore(onStartTest)}
+          />
+        </Dialog>
+      )}
       {draft && dialog.isOpen && (
         <Dialog title="You have an unsaved test" onClose={dialog.close}>
           <Text>You started it {formatAge(draft.takenAt, now)}.</Text>

@@ -72,7 +72,7 @@ export function DrainScreen(props: Props): ReactNode {
             title="First fill: approximate doses"
             text={`These are for a typical fill (${lowercaseFirst(FILL_SOURCE_NAMES[body.fillSource])}). For exact ones, test the new water instead. Either way, test before anyone gets in.`}
           />
-          <StepList plan={firstFill} isEditable {...stepListProps} />
+          <StepList source={{ plan: firstFill }} isEditable isActionable {...stepListProps} />
           <GuidanceCard plan={firstFill} />
         </>
       )}

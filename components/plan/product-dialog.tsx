@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
-import { alternativesTo, hasStrength } from '../../services/dosing/products';
+import { hasStrength } from '../../services/dosing/products';
 import {
   createProductForm,
   getDefaultChoice,
@@ -25,6 +25,7 @@ interface Props {
   body: WaterBody;
   locale: Locale;
   initialProduct: Product;
+  options: Product[];
   onSubmit(choice: ProductChoice): Promise<boolean>;
   onClose(): void;
 }
@@ -33,6 +34,7 @@ export function ProductDialog({
   body,
   locale,
   initialProduct,
+  options,
   onSubmit,
   onClose,
 }: Props): ReactNode {
@@ -51,7 +53,7 @@ export function ProductDialog({
     <Dialog title="Use another product" onClose={onClose}>
       <ChoiceGroup
         label="Product"
-        options={alternativesTo(body, initialProduct)}
+        options={options}
         getOptionName={(option) => formatProductName(option, null)}
         value={product}
         onChange={(option) => reset(createProductForm(body, option))}

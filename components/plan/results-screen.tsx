@@ -91,7 +91,7 @@ export function ResultsScreen(props: Props): ReactNode {
         {describeSoakReasons(plan).map((reason) => (
           <Text key={reason}>{reason}</Text>
         ))}
-        {isOpen(validity) && (
+        {validity !== 'superseded' && (
           <IconText
             icon="listChecks"
             color="text"
@@ -106,7 +106,12 @@ export function ResultsScreen(props: Props): ReactNode {
       {warnings.map((warning) => (
         <Notice key={warning.title} tone="adjust" icon="triangleAlert" {...warning} />
       ))}
-      <StepList plan={plan} isEditable={isOpen(validity)} {...stepListProps} />
+      <StepList
+        source={test}
+        isActionable={isActionable(test, validity)}
+        isEditable={isOpen(validity)}
+        {...stepListProps}
+      />
       <GuidanceCard plan={plan} />
       {advicePanel}
       <FindingsCard findings={plan.findings} expected={plan.expected} />

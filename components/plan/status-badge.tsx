@@ -5,7 +5,7 @@ import type { Status } from '../../types/plan';
 import { Icon, type IconName } from '../ui/icon';
 import { Row } from '../ui/layout';
 import { Text } from '../ui/text';
-import { RADIUS, SPACING, useColors } from '../ui/theme';
+import { RADIUS, SPACING, useColors, type ColorName } from '../ui/theme';
 
 const STATUS_ICONS: Record<Status, IconName> = {
   balanced: 'circleCheck',
@@ -14,11 +14,11 @@ const STATUS_ICONS: Record<Status, IconName> = {
   urgent: 'octagonAlert',
 };
 
-export function StatusTitle({ status }: { status: Status }): ReactNode {
+export function StatusTitle({ status, color }: { status: Status; color: ColorName }): ReactNode {
   return (
     <Row>
-      <Icon name={STATUS_ICONS[status]} color={status} size={24} />
-      <Text variant="title" color={status}>
+      <Icon name={STATUS_ICONS[status]} color={color} size={24} />
+      <Text variant="title" color={color}>
         {STATUS_NAMES[status]}
       </Text>
     </Row>

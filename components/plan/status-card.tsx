@@ -15,10 +15,13 @@ interface Props extends PropsWithChildren {
 
 /** A test's status, its age and the answer to "can I get in?". */
 export function StatusCard({ test: { plan, takenAt }, validity, now, children }: Props): ReactNode {
+  // A reassuring color must not outlive the test. A warning color stays until a retest.
+  const isStale = validity !== 'current' && validity !== 'superseded';
+  const isMuted = isStale && (plan.status === 'balanced' || plan.status === 'fair');
   return (
-    <Card tone={plan.status} gap="sm" role="region" aria-label="Status">
+    <Card tone={isMuted ? undefined : plan.status} gap="sm" role="region" aria-label="Status">
       <Row spread accessible>
-        <StatusTitle status={plan.status} />
+        <StatusTitle status={plan.status} color={isMuted ? 'muted' : plan.status} />
         <Text variant="caption" color="muted">
           Tested {formatAge(takenAt, now)}
         </Text>

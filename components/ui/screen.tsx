@@ -1,4 +1,4 @@
-import type { PropsWithChildren, ReactNode } from 'react';
+import { useEffect, useState, type PropsWithChildren, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { IconButton } from './button';
@@ -8,6 +8,7 @@ import { MAX_CONTENT_WIDTH, SPACING, useColors } from './theme';
 
 /** In a shorter window, or with large text, the header scrolls away with the content. */
 const MIN_HEIGHT_FOR_PINNED_HEADER = 500;
+const DOUBLE_TAP_WINDOW_MS = 400;
 
 interface HeaderProps {
   title: string;
@@ -33,6 +34,20 @@ export function ScreenHeader({ title, subtitle, onBack }: HeaderProps): ReactNod
   );
 }
 
+/** Every screen has its main action in the same position, so a double tap would skip a screen. */
+function Footer({ children }: PropsWithChildren): ReactNode {
+  const [acceptsTaps, setAcceptsTaps] = useState(false);
+  useEffect(() => {
+    const timer = setTimeout(() => setAcceptsTaps(true), DOUBLE_TAP_WINDOW_MS);
+    return () => clearTimeout(timer);
+  }, []);
+  return (
+    <Column gap="sm" style={[styles.column, styles.footer, !acceptsTaps && styles.ignoresTaps]}>
+      {children}
+    </Column>
+  );
+}
+
 interface FrameProps extends PropsWithChildren {
   header?: ReactNode;
   /** The main action. It stays above the home indicator and the keyboard. */
@@ -49,11 +64,7 @@ export function ScreenFrame({ header, footer, sidebar, children }: FrameProps): 
       <Column fill>
         {header && <Column style={[styles.column, styles.header]}>{header}</Column>}
         {children}
-        {footer && (
-          <Column gap="sm" style={[styles.column, styles.footer]}>
-            {footer}
-          </Column>
-        )}
+        {footer && <Footer>{footer}</Footer>}
       </Column>
     </SafeAreaView>
   );
@@ -89,6 +100,7 @@ const styles = StyleSheet.create({
   header: { paddingTop: SPACING.md, paddingBottom: SPACING.sm },
   backButton: { marginLeft: -SPACING.md },
   content: { flexGrow: 1, gap: SPACING.md, paddingTop: SPACING.xs, paddingBottom: SPACING.lg },
+  ignoresTaps: { pointerEvents: 'none' },
   footer: { paddingTop: SPACING.sm, paddingBottom: SPACING.lg },
 });
 

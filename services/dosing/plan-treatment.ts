@@ -73,7 +73,7 @@ export function planTreatment(request: PlanRequest): Plan | Refusal {
     findings,
     notTested: countedReadings(body).filter((reading) => !test.findings[reading]),
     diagnoses,
-    notes,
+    notes: [...new Map(notes.map((note) => [note.code, note])).values()],
     basis: basisOf(body),
   };
 }

@@ -90,11 +90,17 @@ export function chlorineOf(body: Shelf): Chlorine {
   return hasJets(body) ? 'dichlor' : 'liquidChlorine';
 }
 
-/** The products that can do this one's job in this body, itself included. */
-export function alternativesTo(body: Shelf, product: Product): Product[] {
+/** A shock-sized dose of dichlor would add too much stabilizer to a pool. */
+export const allowsDichlor = (body: Shelf, hasAlgae: boolean): boolean =>
+  !hasAlgae || body.type !== 'pool';
+
+/** The products that can replace `product` in `body`, including `product` itself. */
+export function getProductOptions(body: Shelf, product: Product, hasAlgae: boolean): Product[] {
   const families: (readonly Product[])[] = [ACIDS, CHLORINES];
   const family = families.find((members) => members.includes(product)) ?? [product];
-  return family.filter((member) => fits(body, member));
+  return family.filter(
+    (member) => fits(body, member) && (member !== 'dichlor' || allowsDichlor(body, hasAlgae)),
+  );
 }
 
 /** The product's percent strength or label rate: the owner's own, or else the usual one. */

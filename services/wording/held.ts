@@ -14,7 +14,7 @@ export function describeHold(reason: HoldReason, { reading, range }: Finding): s
     conflict: 'Add nothing for it until a retest gives readings that agree.',
     maybeBleached:
       'A fresh shock can bleach the pad, so that very high looks like zero. Mix a cup of this water with a cup of distilled water, retest, and double the reading. Add no more before that.',
-    fallsByItself: `Add no more, and take out any floater or turn any feeder or cell down. With the cover open it falls to ${formatLevel(reading, range.max)} by itself, usually in a day or two.`,
+    fallsByItself: `Add no more, and take out any floater or turn any feeder or cell down. With the cover open it falls by itself, usually in a day or two.`,
     neededForStabilizer: `Leave it there. With this much stabilizer it should stay at ${formatLevel(reading, range.min)} or more.`,
     neededForAlgae:
       'Leave it high until the algae is gone, and add no more for now. Then let it fall before anyone gets in.',

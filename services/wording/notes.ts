@@ -51,6 +51,14 @@ export function describeNote({ code, value }: Note): [title: string, text: strin
       'Oxidizer raises bromine',
       'The amount is sized to keep bromine within 10 ppm, so it may be less than the label says.',
     ],
+    labelDoseAlreadyIn: [
+      'Give the last dose time',
+      'Clarifier, enzyme and stain control take a day or two to work, and more can make things worse. Keep the filter running.',
+    ],
+    otherSanitizerScale: [
+      'That reading is for the other sanitizer',
+      'Many strips print chlorine and bromine on one pad. Read the scale for the one that you use.',
+    ],
     testSanitizerFirst: [
       'Test your sanitizer',
       'The cure for this water depends on how much sanitizer is in it. Retest with that reading.',
@@ -65,10 +73,10 @@ export function describeNote({ code, value }: Note): [title: string, text: strin
     ],
     weakChlorine: [
       'Stabilizer is weakening your chlorine',
-      `Until it comes down, keep free chlorine at ${value?.toFixed(1)} ppm or more.`,
+      `Until it comes down, top free chlorine up whenever it falls under ${value?.toFixed(1)} ppm.`,
     ],
     stabilizerLowersPh: [
-      'Stabilizer lowers pH a little',
+      'Stabilizer lowers pH',
       'It does so over days, while a pool’s pH tends to drift up, so no step offsets it. Retest in two or three days.',
     ],
     checkSaltCell: [
@@ -97,7 +105,7 @@ export function describeNote({ code, value }: Note): [title: string, text: strin
     ],
     couldBeMetal: [
       'If it is metal instead',
-      'Green that stays clear, with no slippery walls, or that deepens after a shock, is copper. Stop shocking and retest.',
+      'Green that stays clear, with no slippery walls, or that deepens after a shock, is copper. Stop shocking, and retest in two days.',
     ],
     couldBeAlgae: [
       'If it is algae instead',

@@ -32,5 +32,8 @@ export const formatLevel = (reading: Reading, value: number): string =>
 export const formatFinding = ({ reading, value, offScale }: Finding): string =>
   `${offScale ? 'Over ' : ''}${formatValue(reading, value)}`;
 
-export const formatRange = (reading: Reading, { min, max, maxExcluded }: IdealRange): string =>
-  `${maxExcluded ? 'under ' : `${formatValue(reading, min)}–`}${formatLevel(reading, max)}`;
+export function formatRange(reading: Reading, { min, max, maxExcluded }: IdealRange): string {
+  const maxText = formatLevel(reading, max);
+  if (maxExcluded) return `under ${maxText}`;
+  return min === max ? maxText : `${formatValue(reading, min)}–${maxText}`;
+}

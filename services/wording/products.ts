@@ -1,4 +1,4 @@
-import { CHLORINES, type Product } from '../../types/products';
+import { CHLORINES, type Chemical, type Product } from '../../types/products';
 
 const SPRINKLE = 'Sprinkle it over moving water.';
 const POUR = 'Pour it slowly into moving water.';
@@ -85,6 +85,21 @@ export const PRODUCT_WORDS: Record<
     ingredient: 'sequestrant',
     handling: `Wear gloves. ${POUR}`,
   },
+};
+
+const OXIDIZER_HAZARD = 'Wear gloves. Never let it touch another product.';
+
+/** The one handling line that a step shows without being expanded. */
+export const HAZARD_TEXTS: Partial<Record<Chemical, string>> = {
+  muriaticAcid:
+    'Strong acid. Wear gloves and goggles, avoid the fumes, and use a plastic measure kept only for this.',
+  sodiumBisulfate: 'Acid. Wear gloves, and use a scoop kept only for this.',
+  calciumChloride: 'Add it dry. It gets hot in a bucket.',
+  dichlor: OXIDIZER_HAZARD,
+  liquidChlorine: OXIDIZER_HAZARD,
+  calHypo: OXIDIZER_HAZARD,
+  brominatingGranules: OXIDIZER_HAZARD,
+  mps: OXIDIZER_HAZARD,
 };
 
 /** "pH decreaser (sodium bisulfate 93%)". */

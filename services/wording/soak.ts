@@ -6,7 +6,9 @@ import type { Validity } from '../test-validity';
 import { capitalizeFirst, formatCount } from './grammar';
 import { getSanitizerWord } from './names';
 
-export function describeSoakReason({ code, value = 0 }: SoakReason, basis: Basis): string {
+const PH_REASONS: SoakReasonCode[] = ['phVeryLow', 'phLow', 'phHigh', 'phVeryHigh'];
+
+function describeSoakReason({ code, value = 0 }: SoakReason, basis: Basis): string {
   const word = getSanitizerWord(basis);
   const level = value.toFixed(1);
   const texts: Record<SoakReasonCode, string> = {
@@ -25,7 +27,8 @@ export function describeSoakReason({ code, value = 0 }: SoakReason, basis: Basis
     phHigh: `pH is high. It must come down to ${level}.`,
     metal: 'Metal in the water can stain hair and swimwear.',
     shockPlanned: `After the shock, stay out until ${word} falls to ${level} ppm.`,
-    stepsPlanned: 'The products need time to mix in.',
+    stillMixing: `Your last dose still had ${value} min to mix, so these readings may be off. It is best to test again after that, before you add more.`,
+    stepsPlanned: 'The water needs treating, and nobody should be in it meanwhile.',
     conflict: 'The readings disagree with each other.',
     sanitizerUntested: `${basis.sanitizer === 'bromine' ? 'Bromine' : 'Free chlorine'} was not tested.`,
     phUntested: 'pH was not tested.',
@@ -33,11 +36,19 @@ export function describeSoakReason({ code, value = 0 }: SoakReason, basis: Basis
   return texts[code];
 }
 
-/** "The products need time" is omitted beside a more specific reason to wait. */
-export function describeSoakReasons({ soakReasons, basis }: Plan): string[] {
-  return soakReasons
-    .filter(({ code }, index) => code !== 'stepsPlanned' || index === 0)
-    .map((reason) => describeSoakReason(reason, basis));
+/** Readings that the plan does not trust are not stated as facts. */
+export function describeSoakReasons({ soakReasons, held, basis }: Plan): string[] {
+  const heldReasons = held.map(({ reason }) => reason);
+  return soakReasons.flatMap((reason, index) => {
+    if (reason.code === 'stepsPlanned' && index > 0) return [];
+    if (reason.code === 'noSanitizer' && heldReasons.includes('maybeBleached')) {
+      return `After your shock, ${getSanitizerWord(basis)} may be too high for the strip to read.`;
+    }
+    if (PH_REASONS.includes(reason.code) && heldReasons.includes('phPadFalse')) {
+      return 'The pH reading can’t be trusted until the sanitizer falls.';
+    }
+    return describeSoakReason(reason, basis);
+  });
 }
 
 /** The answer to "can I get in?" at this moment. Only a current test can say yes. */
@@ -54,6 +65,7 @@ export function getSoakHeadline(plan: Plan, validity: Validity): string {
   }
   if (validity === 'drainedSince') return 'Test the new water before you get in';
   if (plan.soak === 'no') return stayOut;
+  if (validity === 'dosedSince') return 'Stay out until you test again';
   if (validity !== 'current') return 'Test again before you get in';
   if (plan.soak === 'yes') return 'OK to get in';
   if (plan.soak === 'unknown') return 'Can’t tell yet if it is safe to get in';
@@ -67,7 +79,7 @@ export function getSoakHeadline(plan: Plan, validity: Validity): string {
 
 export const VALIDITY_TEXTS: Record<Validity, string | null> = {
   current: null,
-  aged: 'This test is more than a day old, and the water has changed since.',
+  aged: 'This test is more than a day old.',
   dosedSince: 'This plan is out of date: other products went in after this test.',
   bodyChanged: 'This plan is out of date: the water body’s details changed after this test.',
   drainedSince: 'This plan is out of date: the water was changed after this test.',

@@ -14,7 +14,7 @@ import { spellMeasure, spellInteger } from './amounts';
 import { formatList, lowercaseFirst, compactTexts } from './grammar';
 import { READING_NAMES, getSanitizerWord } from './names';
 import { formatLevel, formatValue } from './numbers';
-import { PRODUCT_WORDS, formatProductName } from './products';
+import { HAZARD_TEXTS, PRODUCT_WORDS, formatProductName } from './products';
 import { formatAge, formatDuration, spellDuration } from './time';
 
 export function getStepTitle(step: DoseStep, basis: Basis): string {
@@ -103,6 +103,8 @@ export function describeTiming(
   if (next.step.group === step.group)
     return next.inMin > 0 ? `In ${formatDuration(next.inMin)}` : 'Now';
   if (step.order < next.step.order) return `After step ${next.step.order}`;
+  const bypassedStep = findBypassedStep(plan, step);
+  if (bypassedStep) return `Without waiting for step ${bypassedStep.order}`;
   const isOnSchedule =
     next.step.order === 1 && plan.steps.every(({ doneAt }) => doneAt.length === 0);
   return isOnSchedule ? `After ${formatDuration(step.startAfterMin)}` : 'Later';
@@ -128,11 +130,11 @@ export function getStepInstructions(step: DoseStep, plan: Plan): string[] {
       `Test with a strip as you ${describeAeration(basis)}. Stop when pH gets there.`,
     purpose !== 'aerate' &&
       aerateToPh !== null &&
-      `Before ${times > 1 ? 'each portion' : 'you add it'}, test pH. If it is under ${formatPh(aerateToPh)}, ${describeAeration(basis)} until it gets there. Check ${hasJets(basis) ? 'every 30 min' : 'daily'}.`,
+      `Before ${times > 1 ? 'each portion' : 'you add it'}, check pH with a strip. If it is under ${formatPh(aerateToPh)}, ${describeAeration(basis)} until it gets there. Check ${hasJets(basis) ? 'every 30 min' : 'daily'}.`,
     purpose === 'raisePh' &&
       times > 1 &&
       `Test pH between portions. Stop early if it reads ${formatPh(idealRanges(basis).pH.max - 0.2)} or more.`,
-    purpose === 'raiseHardness' && 'Add it dry. It gets hot in a bucket.',
+    HAZARD_TEXTS[step.chemical],
     slow &&
       `Don’t wait for step ${slow.order} to finish. Just keep ${MIXING_MIN} min between this and any other product.`,
     neverWaits(step) && 'Retest before anyone gets in.',

@@ -6,12 +6,12 @@ import type { BodyLog, PlannedTest } from '../../types/records';
 import type { VoiceReplies } from '../../types/voice';
 import { findLatestSaved, hasTicks } from '../body-log';
 import { getNextStep, findBypassedStep, getRemainingSteps } from '../plan-progress';
-import { isOpen, getValidity } from '../test-validity';
+import { isOpen, getValidity, type Validity } from '../test-validity';
 import { spellInteger } from './amounts';
 import { SYMPTOM_NAMES } from './diagnoses';
 import { capitalizeFirst, lowercaseFirst, compactTexts } from './grammar';
 import { READING_NAMES, STATUS_NAMES } from './names';
-import { VALIDITY_TEXTS, describeSoakReason } from './soak';
+import { VALIDITY_TEXTS, describeSoakReasons } from './soak';
 import { formatSpokenStep } from './steps';
 import { formatDate, formatDateTime } from './time';
 import { getWarnings } from './warnings';
@@ -38,20 +38,19 @@ function describeTopIssue(plan: Plan): string | undefined {
   return getWarnings(plan).map(({ title }) => lowercaseFirst(title))[0];
 }
 
-function getStayOutWarning({ soak, soakReasons: [reason], basis }: Plan): string | undefined {
+function getStayOutWarning(plan: Plan): string | undefined {
   const openers = {
     no: 'Stay out of the water.',
     wait: 'Don’t get in yet.',
     unknown: 'It may not be safe to get in.',
   };
-  return soak === 'yes' || !reason
-    ? undefined
-    : `${openers[soak]} ${describeSoakReason(reason, basis)}`;
+  return plan.soak === 'yes' ? undefined : `${openers[plan.soak]} ${describeSoakReasons(plan)[0]}`;
 }
 
-function formatSpokenSteps(plan: Plan, now: Date): string[] {
+function formatSpokenSteps(test: PlannedTest, now: Date): string[] {
+  const { plan } = test;
   // A listener cannot see that sanitizer goes ahead of a slow step, so it is spoken in its turn.
-  const next = getNextStep(plan, now);
+  const next = getNextStep(test, now);
   const getSortKey = (step: DoseStep): number =>
     step === next?.step ? 0 : (findBypassedStep(plan, step)?.order ?? step.order - 0.5);
   const remaining = getRemainingSteps(plan).sort((a, b) => getSortKey(a) - getSortKey(b));
@@ -74,14 +73,19 @@ function describeFinishedPlan(plan: Plan): string {
 function buildTestReplies(
   body: WaterBody,
   test: PlannedTest,
-  outOfDate: string | null,
+  validity: Validity,
   now: Date,
 ): [string, string] {
   const { plan } = test;
   const tested = `${body.name} was tested on ${formatDate(test.takenAt)}.`;
   const issue = describeTopIssue(plan);
   const warning = getStayOutWarning(plan);
-  const retest = outOfDate && `${outOfDate} Test it again.`;
+  const retest = isOpen(validity) ? undefined : `${VALIDITY_TEXTS[validity]} Test it again.`;
+  // Siri may speak a reply days after it was built, so a current test gets a conditional caution.
+  const ageCaution =
+    validity === 'aged'
+      ? 'That is more than a day ago, so test again first.'
+      : 'If that is more than a day ago, test again first.';
   const balance = compactTexts(
     tested,
     `Its status was ${STATUS_NAMES[plan.status]}.`,
@@ -89,12 +93,13 @@ function buildTestReplies(
     plan.soak === 'no' && 'Stay out of the water.',
     plan.soak === 'unknown' && warning,
     retest,
+    validity === 'aged' && 'Test again before you get in.',
   );
-  const isUnstarted = !outOfDate && plan.steps.length > 0 && !hasTicks(test);
+  const isUnstarted = isOpen(validity) && !hasTicks(test);
   const needs = compactTexts(
     warning,
-    isUnstarted ? `${tested} If that is more than a day ago, test again first.` : tested,
-    retest ?? (formatSpokenSteps(plan, now).join('\n') || describeFinishedPlan(plan)),
+    isUnstarted ? `${tested} ${ageCaution}` : tested,
+    retest ?? (formatSpokenSteps(test, now).join('\n') || describeFinishedPlan(plan)),
   );
   return [balance.join('\n'), needs.join('\n')];
 }
@@ -115,11 +120,6 @@ export function buildVoiceReplies(body: WaterBody, log: BodyLog, now: Date): Voi
   }
   const validity = getValidity(test, body, log, now);
   if (validity === 'drainedSince') return { ...fixed, balance: afterDrain, needs: afterDrain };
-  const [balance, needs] = buildTestReplies(
-    body,
-    test,
-    isOpen(validity) ? null : VALIDITY_TEXTS[validity],
-    now,
-  );
+  const [balance, needs] = buildTestReplies(body, test, validity, now);
   return { ...fixed, balance, needs };
 }

@@ -103,7 +103,11 @@ test('a body of each type keeps its followed plan after a reload', async ({ app,
   for (const [details, { request }] of journeys) {
     await app.addBody({ name: details.type, ...details });
     await app.takeTest(request.readings, request.condition);
-    for (const checkbox of await app.steps.getByRole('checkbox').all()) await checkbox.click();
+    for (const checkbox of await app.steps.getByRole('checkbox').all()) {
+      await checkbox.click();
+      await expect(checkbox).toBeChecked();
+      await page.clock.fastForward('31:00');
+    }
     await app.tapButton('Save');
     await app.expectDashboard();
   }

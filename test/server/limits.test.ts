@@ -11,7 +11,7 @@ describe('daily quota', () => {
     ]);
     const entitlement = backend.upstream.buyFromApple();
     const responses = await Promise.all(
-      Array.from({ length: 200 }, (_, index) => instances[index % 2].post(entitlement)),
+      Array.from({ length: 200 }, (_, index) => instances[index % 2].sendRequest(entitlement)),
     );
     expect(responses.map(({ status }) => status).sort()).toEqual([
       ...Array(40).fill(200),

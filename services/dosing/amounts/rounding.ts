@@ -1,5 +1,6 @@
 import type { Decimal } from 'decimal.js';
 import type { Measure, Unit, UnitSystem } from '../../../types/dose-step';
+import { isWithin } from '../ranges';
 import { getQuantity, getUnitSize } from './units';
 
 /** A unit serves amounts below `below`, in multiples of `step`. */
@@ -40,6 +41,9 @@ const KITCHEN_LADDER: Ladder = [
 ];
 const MAX_CUPS = 16;
 
+/** A second measure errs low rather than high, because an underdose is safe. */
+const SECOND_MEASURE_RATIO = { min: 0.8, max: 1.1 };
+
 /**
  * The nearest measurable amount, then the one on the other side of `quantity`. Never zero.
  * A Decimal `quantity` rounds ties exactly. A number is faster, for amounts shown as "about".
@@ -72,7 +76,7 @@ export const roundToMeasures = (
   units: UnitSystem,
 ): Measure[] => roundOnLadder(LADDERS[units][density ? 'powder' : 'liquid'], quantity, density);
 
-/** `first` in spoons or cups if that is within 10% of it, and otherwise in the other unit system. */
+/** `first` in spoons or cups if that is close to it, and otherwise in the other unit system. */
 export function getSecondMeasure(first: Measure, density: number | undefined): Measure | null {
   const quantity = getQuantity(first, density);
   const isMetric = ['g', 'kg', 'ml', 'l'].includes(first.unit);
@@ -81,6 +85,6 @@ export function getSecondMeasure(first: Measure, density: number | undefined): M
   const isUsable = (measure: Measure | undefined): boolean =>
     measure !== undefined &&
     !(measure.unit === 'cup' && Number(measure.amount) > MAX_CUPS) &&
-    Math.abs(getQuantity(measure, density) - quantity) <= quantity * 0.1;
+    isWithin(getQuantity(measure, density) / quantity, SECOND_MEASURE_RATIO);
   return [kitchen, converted].find(isUsable) ?? null;
 }

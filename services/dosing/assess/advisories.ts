@@ -34,6 +34,7 @@ export function notesOf(test: Assessment): Note[] {
   const fill = firstFill ? body.fillSource : null;
   const rules: [code: NoteCode | undefined, applies: boolean][] = [
     ['diluteToRead', test.readings.sanitizerOffScale],
+    ['otherSanitizerScale', !sanitizer && (test.readings.freeCl ?? test.readings.bromine) !== null],
     ['phUnsteady', test.phDoubt === 'phUnsteady'],
     ['oxidizerReadsAsChloramine', test.hasChloramines && isLingering(test, 'mps')],
     ['brushAndRetest', test.hasAlgae],

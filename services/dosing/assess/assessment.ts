@@ -1,6 +1,6 @@
 import { Decimal } from 'decimal.js';
 import type { Symptom } from '../../../types/condition';
-import type { Finding, PlanRequest } from '../../../types/plan';
+import type { Finding, PlanRequest, RecentDose } from '../../../types/plan';
 import type { Chemical } from '../../../types/products';
 import { MAX_SAFE_SANITIZER_PPM, type Readings } from '../../../types/readings';
 import { modelWater } from '../model/baselines';
@@ -17,6 +17,8 @@ import { symptomsOf } from './symptoms';
 
 const LEAST_STEADY_ALKALINITY = 20;
 const MOST_COMBINED_CHLORINE = 0.5;
+const BLEACHING_HOURS = 2;
+const ALGAE_TREATMENT_HOURS = 48;
 
 type Conflict = 'totalBelowFree' | 'chlorineAndBromine';
 
@@ -31,6 +33,8 @@ export interface Assessment extends PlanRequest {
   conflicts: Conflict[];
   hasChloramines: boolean;
   sanitizerVeryHigh: boolean;
+  /** The sanitizer reads 0 soon after a shock, which can bleach its pad. */
+  mayBeBleached: boolean;
   hasAlgae: boolean;
   hasBiofilm: boolean;
   hasMetal: boolean;
@@ -61,7 +65,7 @@ function doubtPh(request: PlanRequest, water: Water, padIsFalse: boolean): Asses
 }
 
 export function assess(request: PlanRequest): Assessment {
-  const { body, readings, condition } = request;
+  const { body, readings, condition, recentDoses } = request;
   const { freeCl, totalCl, bromine } = readings;
   const findings = findingsOf(body, readings);
   const sanitizer = findings[sanitizerReading(body)];
@@ -69,7 +73,15 @@ export function assess(request: PlanRequest): Assessment {
   const sanitizerVeryHigh =
     readings.sanitizerOffScale || Math.max(freeCl ?? 0, bromine ?? 0) > MAX_SAFE_SANITIZER_PPM;
   const hasSlime = condition.deposits === 'slime';
-  const hasGreenAlgae = condition.color === 'green' && !greenIsMetal(request, sanitizer);
+  const mayBeBleached =
+    sanitizer?.value === 0 &&
+    recentDoses.some((dose) => dose.shock && dose.hoursAgo <= BLEACHING_HOURS);
+  // Adequate sanitizer does not rule algae out when it comes from the shock for that algae.
+  const isTreatingAlgae = recentDoses.some(
+    (dose) => dose.forAlgae && dose.hoursAgo < ALGAE_TREATMENT_HOURS,
+  );
+  const hasGreenAlgae =
+    condition.color === 'green' && (isTreatingAlgae || !greenIsMetal(request, sanitizer));
   return {
     ...request,
     ranges: idealRanges(body),
@@ -83,19 +95,32 @@ export function assess(request: PlanRequest): Assessment {
       totalCl !== null &&
       Decimal.sub(totalCl, freeCl).gt(MOST_COMBINED_CHLORINE),
     sanitizerVeryHigh,
+    mayBeBleached,
     hasAlgae: hasGreenAlgae || (hasSlime && body.type === 'pool'),
     hasBiofilm: hasSlime && body.type !== 'pool',
     hasMetal: condition.color !== 'clear' && !hasGreenAlgae,
-    phDoubt: doubtPh(request, water, sanitizerVeryHigh),
+    phDoubt: doubtPh(request, water, sanitizerVeryHigh || mayBeBleached),
   };
 }
 
-/** How long a dose keeps a test from showing the truth. */
-export const LINGERS_HOURS = { cyanuricAcid: 7 * 24, mps: 48, salt: 24 } satisfies Partial<
-  Record<Chemical, number>
->;
+/** The minutes from the test until every dose in `recentDoses` has mixed. */
+export const getRemainingMixingMin = (recentDoses: RecentDose[]): number =>
+  Math.round(
+    Math.max(0, ...recentDoses.map(({ mixingMin, hoursAgo }) => mixingMin - hoursAgo * 60)),
+  );
 
-export const isLingering = (request: PlanRequest, chemical: keyof typeof LINGERS_HOURS): boolean =>
+/** The hours for which a product is not repeated, because its effect has not yet shown. */
+export const LINGERS_HOURS: Partial<Record<Chemical, number>> = {
+  cyanuricAcid: 7 * 24,
+  mps: 48,
+  salt: 24,
+  clarifier: 48,
+  enzyme: 48,
+  sequestrant: 48,
+  phosphateRemover: 24,
+};
+
+export const isLingering = (request: PlanRequest, chemical: Chemical): boolean =>
   request.recentDoses.some(
-    (dose) => dose.chemical === chemical && dose.hoursAgo < LINGERS_HOURS[chemical],
+    (dose) => dose.chemical === chemical && dose.hoursAgo < (LINGERS_HOURS[chemical] ?? 0),
   );

@@ -27,6 +27,7 @@ const STATUS_OF_LEVEL: Record<Finding['level'], Status> = {
 function levelIn(value: number, range: IdealRange): Finding['level'] {
   if (value < range.min) return 'low';
   if (isAbove(value, range)) return 'high';
+  if (range.min === range.max) return 'ideal';
   if (range.min > 0 && value <= pointIn(range, 0.1)) return 'nearLow';
   return value >= pointIn(range, 0.9) ? 'nearHigh' : 'ideal';
 }

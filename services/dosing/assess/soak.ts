@@ -4,7 +4,7 @@ import { MAX_SAFE_SANITIZER_PPM } from '../../../types/readings';
 import type { SoakReasonCode } from '../../../types/reasons';
 import { COMFORT_LIMIT_PPM } from '../ranges';
 import { isGentle } from '../schedule';
-import type { Assessment } from './assessment';
+import { getRemainingMixingMin, type Assessment } from './assessment';
 
 type Rule = [answer: Soak, code: SoakReasonCode, applies: boolean, waitFor?: number];
 
@@ -20,6 +20,7 @@ function rulesFor(test: Assessment, steps: DoseStep[]): Rule[] {
     findings.pH?.level === level && findings.pH.status === status;
   const hasShock = steps.some((step) => step.purpose === 'shock');
   const shockLimit = test.body.sanitizer === 'bromine' ? bromineLimit : chlorineLimit;
+  const mixingMin = getRemainingMixingMin(test.recentDoses);
   const least = sanitizer?.range.min;
   return [
     ['no', 'chlorineVeryHigh', isVeryHigh(chlorine), chlorineLimit],
@@ -36,6 +37,7 @@ function rulesFor(test: Assessment, steps: DoseStep[]): Rule[] {
     ['wait', 'phLow', phIs('low', 'adjust'), ranges.pH.min],
     ['wait', 'phHigh', phIs('high', 'adjust'), ranges.pH.max],
     ['wait', 'metal', test.hasMetal],
+    ['wait', 'stillMixing', mixingMin > 0, mixingMin],
     ['wait', 'shockPlanned', hasShock, shockLimit],
     ['wait', 'stepsPlanned', !steps.every(isGentle)],
     ['unknown', 'conflict', test.conflicts.length > 0],

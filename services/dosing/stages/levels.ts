@@ -64,6 +64,7 @@ export const raiseStabilizer: Stage = (test, treatment) => {
 
 export const removePhosphate: Stage = (test, treatment) => {
   if (test.findings.phosphatePpb?.level !== 'high') return {};
+  if (isLingering(test, 'phosphateRemover')) return { holds: { phosphatePpb: 'stillDissolving' } };
   const job = {
     reading: 'phosphatePpb',
     product: 'phosphateRemover',

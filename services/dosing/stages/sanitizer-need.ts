@@ -7,7 +7,6 @@ import type { Treatment } from '../treatment';
 const SHOCK_PPM = 10;
 const LARGEST_SHOCK_PPM = 30;
 const SHOCK_PER_CYA = 0.4;
-const BLEACHING_HOURS = 2;
 
 interface Goal {
   purpose: 'sanitize' | 'shock';
@@ -25,10 +24,6 @@ const shockTo = (target: number): Goal => ({
   ceiling: LARGEST_SHOCK_PPM,
 });
 
-const mayBeBleached = ({ sanitizer, recentDoses }: Assessment): boolean =>
-  sanitizer?.value === 0 &&
-  recentDoses.some((dose) => dose.shock && dose.hoursAgo <= BLEACHING_HOURS);
-
 /** Whether the water gets sanitizer, a shock or neither. The first rule that fits wins. */
 export function sanitizerNeed(test: Assessment, treatment: Treatment): SanitizerNeed {
   const { body, readings } = test;
@@ -38,7 +33,7 @@ export function sanitizerNeed(test: Assessment, treatment: Treatment): Sanitizer
   const none = (hold?: HoldReason): SanitizerNeed => ({ purpose: 'none', hold });
 
   if (test.conflicts.length > 0) return none('conflict');
-  if (mayBeBleached(test) && !isRefilled) return none('maybeBleached');
+  if (test.mayBeBleached && !isRefilled) return none('maybeBleached');
 
   if (test.hasAlgae) {
     const byStabilizer = isChlorinePool(body) ? (cya ?? 0) * SHOCK_PER_CYA : 0;

@@ -1,6 +1,6 @@
 import type { Product } from '../../../types/products';
 import { sizeDose } from '../amounts/size-dose';
-import { chlorineOf } from '../products';
+import { allowsDichlor, chlorineOf } from '../products';
 import { isAbove, isWithin, sanitizerReading } from '../ranges';
 import { follow, type Dose } from '../treatment';
 import { sanitizerNeed } from './sanitizer-need';
@@ -28,7 +28,7 @@ export const sanitize: Stage = (test, treatment) => {
   if (dose?.chemical !== 'dichlor') return { dose };
 
   const overloadsCya = isAbove(follow(body, treatment, dose).water.cya, test.ranges.cya);
-  const mustBeUnstabilized = test.hasAlgae && body.type === 'pool';
+  const mustBeUnstabilized = !allowsDichlor(body, test.hasAlgae);
   if (mustBeUnstabilized || (overloadsCya && body.products.chlorine !== 'dichlor')) {
     return { dose: doseOf('liquidChlorine'), notes: [{ code: 'liquidInsteadOfDichlor' }] };
   }

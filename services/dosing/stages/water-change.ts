@@ -21,7 +21,8 @@ function freshWater({ body, units }: Assessment, wanted: number, treats: RangedR
   const isPool = body.type === 'pool';
   const share = isPool ? Math.min(wanted, LARGEST_POOL_SHARE) : wanted > 0.5 ? 1 : wanted;
   const volume = Decimal.div(body.volumeLitres, units === 'us' ? LITRES_PER.usGallons : 1);
-  const exact = volume.times(share);
+  // Drops the float error of `share`, which would round a third of 15,000 down to 4,999.
+  const exact = volume.times(share).toSignificantDigits(12);
   const amount = exact.toFixed(
     exact.lt(100) && units === 'us' ? 1 : 0,
     isPool ? Decimal.ROUND_DOWN : Decimal.ROUND_HALF_UP,

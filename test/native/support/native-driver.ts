@@ -33,6 +33,8 @@ export async function restartApp(url) {
 }
 
 export async function tapControl(role, name) {
+  // A new screen's footer ignores taps for 400 ms.
+  await advanceTime(400);
   fireEvent.press(screen.getByRole(role, { name }));
   await advanceTime();
 }

@@ -22,7 +22,7 @@ test('the plan command answers each line, and a bad line stops nothing', () => {
   expect(results.slice(0, 4).map(({ error }) => error)).toEqual([
     expect.stringContaining('not JSON'),
     expect.stringContaining('body.volumeLitres'),
-    expect.stringContaining('"ph"'),
+    expect.stringContaining("'ph'"),
     expect.stringContaining('no reading'),
   ]);
   expect(results[4]).toMatchObject({ status: 'adjust', soak: 'wait', flags: [], held: [] });

@@ -171,7 +171,7 @@ describe('validity', () => {
     await app.saveTest(BALANCED_READINGS);
     setClock('2027-03-01T13:00:00Z');
     await app.actions.tickTest(await app.planTest(ADJUST_READINGS), 1, 1);
-    expect(getHeadline(app)).toBe('Test again before you get in');
+    expect(getHeadline(app)).toBe('Stay out until you test again');
   });
 });
 
