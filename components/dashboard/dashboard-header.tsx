@@ -54,7 +54,6 @@ export function DashboardHeader({ body, bodyList, onOpenSettings }: Props): Reac
   );
   return (
     <Column style={styles.header}>
-      {' '}
       <Row>
         <Column fill>
           {bodyList ? (

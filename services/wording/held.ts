@@ -1,9 +1,8 @@
 import type { Finding } from '../../types/plan';
 import type { HoldReason } from '../../types/reasons';
-import { formatLevel } from './numbers';
 
 /** Why a reading that is out of range has no step. */
-export function describeHold(reason: HoldReason, { reading, range }: Finding): string {
+export function describeHold(reason: HoldReason, { reading }: Finding): string {
   const texts: Record<HoldReason, string> = {
     fixedByOtherSteps: 'It needs no product of its own. The other steps bring it back.',
     afterWaterChange: 'Fresh water will change it. Retest after the refill for its dose.',
@@ -15,7 +14,7 @@ export function describeHold(reason: HoldReason, { reading, range }: Finding): s
     maybeBleached:
       'A fresh shock can bleach the pad, so that very high looks like zero. Mix a cup of this water with a cup of distilled water, retest, and double the reading. Add no more before that.',
     fallsByItself: `Add no more, and take out any floater or turn any feeder or cell down. With the cover open it falls by itself, usually in a day or two.`,
-    neededForStabilizer: `Leave it there. With this much stabilizer it should stay at ${formatLevel(reading, range.min)} or more.`,
+    neededForStabilizer: 'Leave it there. It makes up for the high stabilizer.',
     neededForAlgae:
       'Leave it high until the algae is gone, and add no more for now. Then let it fall before anyone gets in.',
     phPadFalse:

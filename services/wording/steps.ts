@@ -149,18 +149,16 @@ export function getStepInstructions(step: DoseStep, plan: Plan): string[] {
 /** The portions not yet done, as a sentence for a voice or a screen reader. */
 export function formatSpokenStep(step: DoseStep, basis: Basis): string {
   const measure = getMeasure(step);
-  const target =
-    step.aerateToPh === null
-      ? null
-      : `${describeAeration(basis)} until pH reads ${formatPh(step.aerateToPh)}`;
-  if (!measure) return `${target}`;
+  if (!measure)
+    return `${describeAeration(basis)} until pH reads ${formatPh(step.aerateToPh ?? 0)}`;
   const wait = `wait ${spellDuration(step.waitMin)}`;
   if (!isProduct(step.chemical)) {
     return `replace ${isFullChange(step) ? 'all' : spellMeasure(measure)} of the water, and ${wait}`;
   }
   const remaining = step.times - step.doneAt.length;
   const portion = compactTexts(
-    target && `${target},`,
+    step.aerateToPh !== null &&
+      `check pH. If it is under ${formatPh(step.aerateToPh)}, ${describeAeration(basis)} until it gets there. Then`,
     `add ${spellMeasure(measure)} of ${lowercaseFirst(PRODUCT_WORDS[step.chemical].shelf)}, and ${wait}`,
   ).join(' ');
   return remaining > 1 ? `${portion}. Do that ${spellInteger(remaining)} times` : portion;

@@ -18,6 +18,9 @@ import { getWarnings } from './warnings';
 
 const STEP_OPENERS = ['First', 'Next', 'Then'];
 
+const BYPASS_OPENER =
+  'Without waiting for that to finish, but thirty minutes apart from any other product';
+
 const LEVEL_PHRASES = {
   low: 'is low',
   nearLow: 'is at the low end',
@@ -57,9 +60,11 @@ function formatSpokenSteps(test: PlannedTest, now: Date): string[] {
   const omittedCount = remaining.length - STEP_OPENERS.length;
   return compactTexts(
     next && next.inMin > 0 && `Add nothing before ${formatDateTime(addMinutes(now, next.inMin))}.`,
-    ...remaining
-      .slice(0, STEP_OPENERS.length)
-      .map((step, index) => `${STEP_OPENERS[index]}, ${formatSpokenStep(step, plan.basis)}.`),
+    ...remaining.slice(0, STEP_OPENERS.length).map((step, index) => {
+      const opener =
+        index > 0 && findBypassedStep(plan, step) ? BYPASS_OPENER : STEP_OPENERS[index];
+      return `${opener}, ${formatSpokenStep(step, plan.basis)}.`;
+    }),
     omittedCount > 0 &&
       `${capitalizeFirst(spellInteger(omittedCount))} more ${omittedCount === 1 ? 'step remains' : 'steps remain'} in Evenwater.`,
   );

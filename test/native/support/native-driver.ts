@@ -23,7 +23,8 @@ export const advanceTime = (durationMs = 10) =>
 export async function launchApp(url = null) {
   getLinkingURL.mockReturnValue(url);
   Linking.getInitialURL.mockResolvedValue(url);
-  render(createElement(ProductionApp));
+  // A string outside <Text> crashes on a phone, but only logs a warning in a browser.
+  render(createElement(ProductionApp), { unstable_validateStringsRenderedWithinText: true });
   await advanceTime();
 }
 

@@ -56,6 +56,12 @@ describe('replies', () => {
     );
   });
 
+  test('needs does not make sanitizer wait for a slow step', async () => {
+    const app = await launchWithTub({ sanitizer: 'salt' });
+    await app.saveTest({ freeCl: 0, salt: 2000 });
+    expect((await readReplies(app)).needs).toMatch(/salt.*\nWithout waiting for that.*chlorine/);
+  });
+
   test('needs skips a ticked step', async () => {
     const app = await launchWithTub();
     await app.actions.tickTest(await app.saveTest(ADJUST_READINGS), 1, 1);
