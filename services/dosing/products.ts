@@ -112,10 +112,10 @@ export function figureOf(body: Shelf, product: Product): number {
 }
 
 /** g or mL in 1,000 L for one unit of change: a ppm, a ppb or one label dose. */
-export function factorAt(product: Product, figure: number): Decimal {
+export function getDoseFactor(product: Product, figure: number): Decimal {
   if (!hasStrength(product)) return new Decimal(figure);
   const { factor, percent } = MASS_BALANCE[product];
-  return Decimal.mul(factor, percent).dividedBy(figure);
+  return figure === percent ? new Decimal(factor) : Decimal.mul(factor, percent).dividedBy(figure);
 }
 
 /** The most that one portion may move its reading, in ppm, whatever the strength. */

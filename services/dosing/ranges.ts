@@ -55,10 +55,11 @@ export function sanitizerRange(body: RangeSpec, cya: number | null): IdealRange 
   return { min: floor, max: Math.max(usual.max, COMFORT_LIMIT_PPM.freeCl) };
 }
 
-export const pointIn = ({ min, max }: Range, share: number): number =>
-  Decimal.sub(max, min).times(share).plus(min).toNumber();
+/** The value at `share` of a range. Rounding removes float error, so it compares as a decimal. */
+export const interpolateRange = ({ min, max }: Range, share: number): number =>
+  Math.round((min + (max - min) * share) * 1e9) / 1e9;
 
-export const middleOf = (range: Range): number => pointIn(range, 0.5);
+export const middleOf = (range: Range): number => interpolateRange(range, 0.5);
 
 export const isAbove = (value: number, range: IdealRange): boolean =>
   range.maxExcluded ? value >= range.max : value > range.max;

@@ -81,10 +81,12 @@ export function getSecondMeasure(first: Measure, density: number | undefined): M
   const quantity = getQuantity(first, density);
   const isMetric = ['g', 'kg', 'ml', 'l'].includes(first.unit);
   const [kitchen] = first.unit === 'tsp' ? [] : roundOnLadder(KITCHEN_LADDER, quantity, density);
-  const [converted] = roundToMeasures(quantity, density, isMetric ? 'us' : 'metric');
-  const isUsable = (measure: Measure | undefined): boolean =>
+
+  const isUsable = (measure: Measure | undefined): measure is Measure =>
     measure !== undefined &&
     !(measure.unit === 'cup' && Number(measure.amount) > MAX_CUPS) &&
     isWithin(getQuantity(measure, density) / quantity, SECOND_MEASURE_RATIO);
-  return [kitchen, converted].find(isUsable) ?? null;
+  if (isUsable(kitchen)) return kitchen;
+  const [converted] = roundToMeasures(quantity, density, isMetric ? 'us' : 'metric');
+  return isUsable(converted) ? converted : null;
 }

@@ -2,7 +2,7 @@ import type { Measure, Purpose } from '../../../types/dose-step';
 import type { PlanRequest } from '../../../types/plan';
 import type { Product } from '../../../types/products';
 import type { RangedReading } from '../../../types/readings';
-import { POWDER_DENSITY, factorAt, figureOf, hasStrength, largestChange } from '../products';
+import { POWDER_DENSITY, getDoseFactor, figureOf, hasStrength, largestChange } from '../products';
 import { PLAIN_DOSE, type Dose } from '../treatment';
 import { roundToMeasures, getSecondMeasure } from './rounding';
 import { getQuantity } from './units';
@@ -42,7 +42,7 @@ export function sizeDose(
   const times = Math.min(maxTimes, Math.max(1, Math.ceil(change / portionLimit)));
 
   const figure = figureOf(body, product);
-  const factor = factorAt(product, figure);
+  const factor = getDoseFactor(product, figure);
   const perChange = factor.times(body.volumeLitres).dividedBy(1000);
   const portion = perChange.times(change).dividedBy(times);
 

@@ -11,7 +11,7 @@ import {
   idealRanges,
   isAbove,
   isWithin,
-  pointIn,
+  interpolateRange,
   sanitizerRange,
   sanitizerReading,
 } from '../ranges';
@@ -28,8 +28,8 @@ function levelIn(value: number, range: IdealRange): Finding['level'] {
   if (value < range.min) return 'low';
   if (isAbove(value, range)) return 'high';
   if (range.min === range.max) return 'ideal';
-  if (range.min > 0 && value <= pointIn(range, 0.1)) return 'nearLow';
-  return value >= pointIn(range, 0.9) ? 'nearHigh' : 'ideal';
+  if (range.min > 0 && value <= interpolateRange(range, 0.1)) return 'nearLow';
+  return value >= interpolateRange(range, 0.9) ? 'nearHigh' : 'ideal';
 }
 
 export const isOutOfRange = (finding: Finding | undefined): boolean =>

@@ -2,7 +2,7 @@ import type { Range } from '../../../types/readings';
 import type { Assessment } from '../assess/assessment';
 import { isOutOfRange } from '../assess/findings';
 import { phOf, saturationIndex, waterAt, type Water } from '../model/water';
-import { inset, isWithin, middleOf, pointIn } from '../ranges';
+import { inset, isWithin, middleOf, interpolateRange } from '../ranges';
 import type { Treatment } from '../treatment';
 import { sanitizerNeed } from './sanitizer-need';
 
@@ -54,12 +54,17 @@ export function balanceGoal(test: Assessment, treatment: Treatment): BalanceGoal
 
   const hardness = findings.hardness?.level === 'low' ? middleOf(ranges.hardness) : water.hardness;
   const targetAt = (alkalinityShare: number, pH: number): Water =>
-    waterAt({ ...water, hardness, alkalinity: pointIn(ranges.alkalinity, alkalinityShare) }, pH);
+    waterAt(
+      { ...water, hardness, alkalinity: interpolateRange(ranges.alkalinity, alkalinityShare) },
+      pH,
+    );
   const aimsLow = wouldScale(test, targetAt(0.5, middleOf(ranges.pH)));
   const share = aimsLow ? 0.25 : 0.5;
-  const finalPh = pointIn(ranges.pH, share);
+  const finalPh = interpolateRange(ranges.pH, share);
   // Air cannot overshoot, so there the chemicals stop just inside the range and air does the rest.
-  const pH = couldOvershoot(test, targetAt(share, finalPh)) ? pointIn(ranges.pH, 0.08) : finalPh;
+  const pH = couldOvershoot(test, targetAt(share, finalPh))
+    ? interpolateRange(ranges.pH, 0.08)
+    : finalPh;
   const hasShock = sanitizerNeed(test, treatment).purpose === 'shock';
   return {
     pH,

@@ -1,7 +1,7 @@
 import { MAX_SAFE_SANITIZER_PPM, type Range } from '../../../types/readings';
 import type { HoldReason } from '../../../types/reasons';
 import { isLingering, type Assessment } from '../assess/assessment';
-import { isChlorinePool, pointIn, sanitizerRange, sanitizerReading } from '../ranges';
+import { isChlorinePool, interpolateRange, sanitizerRange, sanitizerReading } from '../ranges';
 import type { Treatment } from '../treatment';
 
 const SHOCK_PPM = 10;
@@ -57,7 +57,7 @@ export function sanitizerNeed(test: Assessment, treatment: Treatment): Sanitizer
   if (chloraminesRemain && !test.hasMetal && test.sanitizer?.level === 'low')
     return shockTo(SHOCK_PPM);
 
-  const target = Math.max(range.min, pointIn(usual, 0.75));
+  const target = Math.max(range.min, interpolateRange(usual, 0.75));
   const landing = { min: range.min, max: Math.max(range.max, range.min * 1.15) };
   return { purpose: 'sanitize', target, landing, ceiling: MAX_SAFE_SANITIZER_PPM };
 }

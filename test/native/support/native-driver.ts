@@ -17,14 +17,23 @@ beforeEach(() => {
   if (dataDirectory.exists) dataDirectory.delete();
 });
 
-export const advanceTime = (durationMs = 10) =>
-  act(() => jest.advanceTimersByTimeAsync(durationMs));
+/** A string outside <Text> is an error on a phone, but renders in a browser. */
+function expectNoBareText() {
+  const views = screen.UNSAFE_root.findAll(({ type }) => type === 'View');
+  expect(
+    views.flatMap(({ children }) => children.filter((child) => typeof child === 'string')),
+  ).toEqual([]);
+}
+
+export async function advanceTime(durationMs = 10) {
+  await act(() => jest.advanceTimersByTimeAsync(durationMs));
+  expectNoBareText();
+}
 
 export async function launchApp(url = null) {
   getLinkingURL.mockReturnValue(url);
   Linking.getInitialURL.mockResolvedValue(url);
-  // A string outside <Text> crashes on a phone, but only logs a warning in a browser.
-  render(createElement(ProductionApp), { unstable_validateStringsRenderedWithinText: true });
+  render(createElement(ProductionApp));
   await advanceTime();
 }
 

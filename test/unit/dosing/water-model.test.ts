@@ -1,6 +1,6 @@
 import { constantsAt } from '../../../services/dosing/model/constants';
 import { phOf, saturationIndex, waterAt } from '../../../services/dosing/model/water';
-import { factorAt, figureOf } from '../../../services/dosing/products';
+import { getDoseFactor, figureOf } from '../../../services/dosing/products';
 import { PLAIN_DOSE, follow } from '../../../services/dosing/treatment';
 import { bodySpecSchema } from '../../../types/body';
 import { Beaker } from '../../support/beaker';
@@ -21,7 +21,7 @@ test('the model is within 0.05 pH and 0.1 of saturation index of all 240 PHREEQC
   const misses = rows.filter(({ tempC, before, doses, after }) => {
     let treatment = { water: waterAt({ constants: constantsAt(tempC), ...before }, before.pH) };
     for (const dose of doses) {
-      const factor = factorAt(dose.chemical, figureOf(body, dose.chemical)).toNumber();
+      const factor = getDoseFactor(dose.chemical, figureOf(body, dose.chemical)).toNumber();
       treatment = follow(body, treatment, { ...PLAIN_DOSE, ...dose, working: { factor } });
     }
     const { water } = treatment;
