@@ -23,8 +23,8 @@ export const findLatestSaved = (log: BodyLog): PlannedTest | undefined => log.te
 export const findDraft = (log: BodyLog): WaterTest | undefined =>
   log.tests.find((test) => test.state === 'draft');
 
-export const hasTicks = (test: WaterTest): boolean =>
-  test.plan?.steps.some((step) => step.doneAt.length > 0) ?? false;
+export const hasTicks = ({ plan }: Pick<WaterTest, 'plan'>): boolean =>
+  plan?.steps.some((step) => step.doneAt.length > 0) ?? false;
 
 export interface DoseEvent {
   /** The test or drain whose plan holds the step. */

@@ -13,13 +13,17 @@ export const getRemainingSteps = (plan: Plan): DoseStep[] =>
 export const isFullChange = (step: DoseStep): boolean =>
   step.chemical === 'freshWater' && step.working?.change === 1;
 
+function getCountdownMin(startedAt: string, durationMin: number, now: Date): number {
+  const elapsedMin = Math.max(0, now.getTime() - Date.parse(startedAt)) / MINUTE_MS;
+  return Math.max(0, Math.ceil(durationMin - elapsedMin));
+}
+
 /** The minutes of `waitMin` that remain, counted from the last tick of `step`. */
 export function getRemainingWaitMin(step: DoseStep, now: Date, waitMin = step.waitMin): number {
   const lastTick = step.doneAt.at(-1);
   // Aeration is ticked when it is over.
   if (lastTick === undefined || step.chemical === 'air') return 0;
-  const elapsedMin = Math.max(0, now.getTime() - Date.parse(lastTick)) / MINUTE_MS;
-  return Math.max(0, Math.ceil(waitMin - elapsedMin));
+  return getCountdownMin(lastTick, waitMin, now);
 }
 
 function getRequiredGapMin(plan: Plan, previous: DoseStep, step: DoseStep): number {
@@ -35,8 +39,7 @@ export type PlanSource = PlannedTest | { plan: Plan };
 /** The minutes until the doses that preceded the test have mixed. */
 function getInheritedWaitMin(source: PlanSource, now: Date): number {
   if (!('takenAt' in source)) return 0;
-  const elapsedMin = Math.max(0, now.getTime() - Date.parse(source.takenAt)) / MINUTE_MS;
-  return Math.ceil(getRemainingMixingMin(source.recentDoses) - elapsedMin);
+  return getCountdownMin(source.takenAt, getRemainingMixingMin(source.recentDoses), now);
 }
 
 function getMinutesUntilDue(source: PlanSource, step: DoseStep, now: Date): number {

@@ -1,6 +1,8 @@
 import type { ReactNode } from 'react';
+import { sanitizerReading } from '../../services/dosing/ranges';
 import { CONDITION_WORDS } from '../../services/wording/condition';
-import { capitalizeFirst } from '../../services/wording/grammar';
+import { capitalizeFirst, lowercaseFirst } from '../../services/wording/grammar';
+import { READING_NAMES } from '../../services/wording/names';
 import type { WaterBody } from '../../types/body';
 import { CONDITION_CHOICES, type Condition } from '../../types/condition';
 import { Button } from '../ui/button';
@@ -30,7 +32,7 @@ export function ConditionScreen({
   onNext,
   onBack,
 }: Props): ReactNode {
-  const sanitizerName = body.sanitizer === 'bromine' ? 'bromine' : 'free chlorine';
+  const sanitizerName = lowercaseFirst(READING_NAMES[sanitizerReading(body)]);
   return (
     <Screen
       header={

@@ -1,4 +1,5 @@
 import type { Plan } from '../../types/plan';
+import { hasTicks } from '../body-log';
 import { findBypassedStep, getRemainingSteps, type NextStep } from '../plan-progress';
 import { compactTexts, formatCount, lowercaseFirst } from './grammar';
 import { getStepTitle } from './steps';
@@ -20,7 +21,7 @@ export function summarizePlan(plan: Plan): string {
   if (steps.length === 0) return 'Nothing to add now.';
   if (remainingCount === 0)
     return 'All steps are done. Test again after the last wait to see the result.';
-  const isStarted = steps.some(({ doneAt }) => doneAt.length > 0);
+  const isStarted = hasTicks({ plan });
   return compactTexts(
     `${formatCount(remainingCount, 'step')}${isStarted ? ' left' : `, ${describeDuration(plan)}`}.`,
     flags.includes('retest') && 'Then test again.',

@@ -1,10 +1,12 @@
 import type { Basis, Plan, SoakReason } from '../../types/plan';
 import type { SoakReasonCode } from '../../types/reasons';
+import { hasTicks } from '../body-log';
+import { sanitizerReading } from '../dosing/ranges';
 import { isGentle } from '../dosing/schedule';
 import { getRemainingSteps } from '../plan-progress';
 import type { Validity } from '../test-validity';
 import { capitalizeFirst, formatCount } from './grammar';
-import { getSanitizerWord } from './names';
+import { READING_NAMES, getSanitizerWord } from './names';
 
 const PH_REASONS: SoakReasonCode[] = ['phVeryLow', 'phLow', 'phHigh', 'phVeryHigh'];
 
@@ -30,7 +32,7 @@ function describeSoakReason({ code, value = 0 }: SoakReason, basis: Basis): stri
     stillMixing: `Your last dose still had ${value} min to mix, so these readings may be off. It is best to test again after that, before you add more.`,
     stepsPlanned: 'The water needs treating, and nobody should be in it meanwhile.',
     conflict: 'The readings disagree with each other.',
-    sanitizerUntested: `${basis.sanitizer === 'bromine' ? 'Bromine' : 'Free chlorine'} was not tested.`,
+    sanitizerUntested: `${READING_NAMES[sanitizerReading(basis)]} was not tested.`,
     phUntested: 'pH was not tested.',
   };
   return texts[code];
@@ -71,7 +73,7 @@ export function getSoakHeadline(plan: Plan, validity: Validity): string {
   if (plan.soak === 'unknown') return 'Can’t tell yet if it is safe to get in';
 
   const remainingCount = getRemainingSteps(plan).filter((step) => !isGentle(step)).length;
-  const hasBegun = plan.steps.some((step) => step.doneAt.length > 0);
+  const hasBegun = hasTicks({ plan });
   if (remainingCount > 0)
     return `Finish ${formatCount(remainingCount, hasBegun ? 'more step' : 'step')} before you get in`;
   return hasBegun ? 'Retest before you get in' : 'Wait, then retest before you get in';

@@ -1,5 +1,6 @@
 import type { DoseStep, Effect, Measure, Purpose } from '../../types/dose-step';
 import type { Basis, Plan } from '../../types/plan';
+import { hasTicks } from '../body-log';
 import { isProduct } from '../dosing/products';
 import { hasJets, idealRanges } from '../dosing/ranges';
 import { MIXING_MIN, neverWaits } from '../dosing/schedule';
@@ -105,8 +106,7 @@ export function describeTiming(
   if (step.order < next.step.order) return `After step ${next.step.order}`;
   const bypassedStep = findBypassedStep(plan, step);
   if (bypassedStep) return `Without waiting for step ${bypassedStep.order}`;
-  const isOnSchedule =
-    next.step.order === 1 && plan.steps.every(({ doneAt }) => doneAt.length === 0);
+  const isOnSchedule = next.step.order === 1 && !hasTicks({ plan });
   return isOnSchedule ? `After ${formatDuration(step.startAfterMin)}` : 'Later';
 }
 
