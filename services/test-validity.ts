@@ -31,20 +31,16 @@ export function getValidity(test: PlannedTest, body: Basis, log: BodyLog, now: D
 export const isOpen = (validity: Validity): boolean =>
   validity === 'current' || validity === 'aged';
 
-/** An aged plan should be finished if it was started, and replaced by a new test if not. */
-export const isActionable = (test: PlannedTest, validity: Validity): boolean =>
-  validity === 'current' || (validity === 'aged' && hasTicks(test));
-
 /** A plan with no tick for this long counts as abandoned. */
-const RUNNING_PLAN_TIMEOUT_MS = 2 * DAY_MS;
+const ABANDONED_PLAN_TIMEOUT_MS = 2 * DAY_MS;
 
-/** The latest saved test, if its plan was recently ticked and has steps left. */
-export function findRunningTest(body: Basis, log: BodyLog, now: Date): PlannedTest | undefined {
-  const test = findLatestSaved(log);
-  if (!test || !isOpen(getValidity(test, body, log, now)) || test.plan.steps.every(isDone))
-    return undefined;
-  const ticks = test.plan.steps.flatMap(({ doneAt }) => doneAt);
-  return ticks.some((at) => now.getTime() - Date.parse(at) < RUNNING_PLAN_TIMEOUT_MS)
-    ? test
-    : undefined;
+/** Whether the app should prompt for the steps. An aged plan needs a recent tick. */
+export function isActionable({ plan }: PlannedTest, validity: Validity, now: Date): boolean {
+  if (validity !== 'aged') return validity === 'current';
+  const ticks = plan.steps.flatMap(({ doneAt }) => doneAt);
+  return ticks.some((at) => now.getTime() - Date.parse(at) < ABANDONED_PLAN_TIMEOUT_MS);
 }
+
+/** Whether the plan is actionable, started and unfinished. */
+export const isRunning = (test: PlannedTest, validity: Validity, now: Date): boolean =>
+  isActionable(test, validity, now) && hasTicks(test) && !test.plan.steps.every(isDone);

@@ -3,7 +3,7 @@ import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 import { findDraft, findLatestSaved } from '../../services/body-log';
 import { isDrainDue, type DrainSchedule } from '../../services/drain-schedule';
 import { getNextStep } from '../../services/plan-progress';
-import { findRunningTest, getValidity } from '../../services/test-validity';
+import { getValidity, isRunning } from '../../services/test-validity';
 import { describeDrainSchedule } from '../../services/wording/drain';
 import { describeNextStep } from '../../services/wording/plan-summary';
 import { formatAge } from '../../services/wording/time';
@@ -77,7 +77,7 @@ export function DashboardScreen(props: Props): ReactNode {
       footer={
         <NewTestButton
           draft={draft}
-          runningTest={findRunningTest(body, log, now)}
+          runningTest={validity && isRunning(latestTest, validity, now) ? latestTest : undefined}
           onOpenTest={onOpenTest}
           now={now}
           {...newTestActions}

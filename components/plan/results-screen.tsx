@@ -66,6 +66,7 @@ interface Props extends StepActions, DraftActionsProps {
 export function ResultsScreen(props: Props): ReactNode {
   const { test, validity, advicePanel, onBack, onFinish, ...stepListProps } = props;
   const { plan } = test;
+  const isPlanActionable = isActionable(test, validity, props.now);
   const warnings = getWarnings(plan);
   const untestedNames = plan.notTested.map((reading) => lowercaseFirst(READING_NAMES[reading]));
   useAnnouncement(
@@ -95,11 +96,7 @@ export function ResultsScreen(props: Props): ReactNode {
           <IconText
             icon="listChecks"
             color="text"
-            text={
-              isActionable(test, validity)
-                ? summarizePlan(plan)
-                : 'Test again before you add anything.'
-            }
+            text={isPlanActionable ? summarizePlan(plan) : 'Test again before you add anything.'}
           />
         )}
       </StatusCard>
@@ -108,7 +105,7 @@ export function ResultsScreen(props: Props): ReactNode {
       ))}
       <StepList
         source={test}
-        isActionable={isActionable(test, validity)}
+        isActionable={isPlanActionable}
         isEditable={isOpen(validity)}
         {...stepListProps}
       />

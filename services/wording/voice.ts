@@ -6,7 +6,7 @@ import type { BodyLog, PlannedTest } from '../../types/records';
 import type { VoiceReplies } from '../../types/voice';
 import { findLatestSaved, hasTicks } from '../body-log';
 import { getNextStep, findBypassedStep, getRemainingSteps } from '../plan-progress';
-import { isOpen, getValidity, type Validity } from '../test-validity';
+import { isActionable, isOpen, getValidity, type Validity } from '../test-validity';
 import { spellInteger } from './amounts';
 import { SYMPTOM_NAMES } from './diagnoses';
 import { capitalizeFirst, lowercaseFirst, compactTexts } from './grammar';
@@ -100,10 +100,10 @@ function buildTestReplies(
     retest,
     validity === 'aged' && 'Test again before you get in.',
   );
-  const isUnstarted = isOpen(validity) && !hasTicks(test);
+  const isBeingFollowed = hasTicks(test) && isActionable(test, validity, now);
   const needs = compactTexts(
     warning,
-    isUnstarted ? `${tested} ${ageCaution}` : tested,
+    isOpen(validity) && !isBeingFollowed ? `${tested} ${ageCaution}` : tested,
     retest ?? (formatSpokenSteps(test, now).join('\n') || describeFinishedPlan(plan)),
   );
   return [balance.join('\n'), needs.join('\n')];

@@ -30,6 +30,18 @@ test('New test warns about a running plan', async ({ app }) => {
   await expect(app.getControl('dialog', 'You are partway through a plan')).toBeVisible();
 });
 
+test('a plan abandoned for two days asks for a retest instead of its next dose', async ({
+  app,
+  page,
+}) => {
+  await tickAcidStep(app);
+  await app.tapButton('Save');
+  await app.expectDashboard();
+  await page.clock.fastForward('49:00:00');
+  await app.tapButton('See results');
+  await expect(app.status).toContainText('Test again before you add anything.');
+});
+
 test('a double tap does not skip the Condition screen', async ({ app, page }) => {
   await app.tapButton('New test');
   await app.enterReading('freeCl', 4);

@@ -74,6 +74,13 @@ describe('replies', () => {
     expect((await readReplies(app)).needs).toContain('Add nothing before Mar 1, 2027 at 12:30 PM.');
   });
 
+  test('needs asks for a retest once a started plan is abandoned', async () => {
+    const app = await launchWithTub();
+    await app.actions.tickTest(await app.saveTest(ADJUST_READINGS), 1, 1);
+    setClock('2027-03-03T13:00');
+    expect((await readReplies(await app.restart())).needs).toContain('so test again first');
+  });
+
   test('a body without a test says so', async () => {
     expect((await readReplies(await launchWithTub())).balance).toMatch(/^Spa has no test yet/);
   });
